@@ -1,0 +1,2 @@
+export * from './signup';
+export * from './spot';

@@ -1,0 +1,7 @@
+// The app's own config, with its pictures found from this folder.
+const { expo } = require('../app.json');
+
+module.exports = {
+  ...JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../assets/')),
+  experiments: {},
+};

@@ -1,0 +1,3 @@
+import type { Sweep } from '../parts';
+
+export const forgetExpiredSignIns: Sweep = async () => {};

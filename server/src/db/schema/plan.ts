@@ -1,0 +1,44 @@
+import { TASK_STATUSES } from '@bunting/core';
+import { sql } from 'drizzle-orm';
+import { check, date, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { belongsTo, insertionOrder, instant, mayPointAt, primaryId, textOrEmpty } from './columns';
+import { events } from './events';
+import { members } from './orgs';
+
+export const areas = pgTable(
+  'areas',
+  {
+    id: primaryId(),
+    eventId: belongsTo(() => events.id),
+    name: text().notNull(),
+    sort: integer().notNull(),
+    leadId: mayPointAt(() => members.id),
+  },
+  (area) => [index('areas_event').on(area.eventId), index('areas_lead').on(area.leadId)],
+);
+
+export const taskStatus = pgEnum('task_status', TASK_STATUSES);
+
+export const tasks = pgTable(
+  'tasks',
+  {
+    id: primaryId(),
+    eventId: belongsTo(() => events.id),
+    areaId: mayPointAt(() => areas.id),
+    position: insertionOrder(),
+    title: text().notNull(),
+    notes: textOrEmpty(),
+    assigneeId: mayPointAt(() => members.id),
+    dueDate: date(),
+    status: taskStatus().notNull().default('todo'),
+    doneAt: instant(),
+    doneBy: mayPointAt(() => members.id),
+  },
+  (task) => [
+    index('tasks_event').on(task.eventId),
+    index('tasks_area').on(task.areaId),
+    index('tasks_assignee').on(task.assigneeId),
+    check('tasks_done_has_time', sql`(${task.status} = 'done') = (${task.doneAt} is not null)`),
+  ],
+);
+export type TaskRow = typeof tasks.$inferSelect;

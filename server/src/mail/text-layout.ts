@@ -1,0 +1,21 @@
+import type { EmailBlock, EmailContent, EmailLink } from './content';
+
+function linkAsText({ label, url }: EmailLink): string {
+  return `${label}: ${url}`;
+}
+
+function blockAsText(block: EmailBlock): string {
+  switch (block.type) {
+    case 'paragraph':
+    case 'code':
+      return block.text;
+    case 'card':
+      return [block.title, ...block.lines, ...(block.links ?? []).map(linkAsText)].join('\n');
+    case 'button':
+      return linkAsText(block);
+  }
+}
+
+export function emailAsText({ heading, blocks, footer }: EmailContent): string {
+  return [heading, ...blocks.map(blockAsText), footer].filter(Boolean).join('\n\n');
+}

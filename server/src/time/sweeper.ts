@@ -1,0 +1,41 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { FastifyBaseLogger } from 'fastify';
+import { describeError } from '../http/describe-error';
+import type { Sweep, Transact } from '../parts';
+
+export interface ScheduledSweep {
+  run: Sweep;
+  everySeconds: number;
+}
+
+interface Sweeper {
+  start: () => void;
+  /** Resolves when the sweeps under way have finished. */
+  stop: () => Promise<void>;
+  runAll: () => Promise<void>;
+}
+
+export function createSweeper(sweeps: ScheduledSweep[], transact: Transact, log: FastifyBaseLogger): Sweeper {
+  const stopping = new AbortController();
+  let loops: Promise<void>[] = [];
+
+  async function repeat({ run, everySeconds }: ScheduledSweep): Promise<void> {
+    while (!stopping.signal.aborted) {
+      await run(transact).catch((error: unknown) => log.error(describeError(error), `${run.name} failed`));
+      await sleep(everySeconds * 1000, undefined, { signal: stopping.signal }).catch(() => undefined);
+    }
+  }
+
+  return {
+    start() {
+      loops = sweeps.map(repeat);
+    },
+    async stop() {
+      stopping.abort();
+      await Promise.all(loops);
+    },
+    async runAll() {
+      for (const { run } of sweeps) await run(transact);
+    },
+  };
+}

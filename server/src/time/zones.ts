@@ -1,0 +1,46 @@
+// The only place where instants meet wall clocks. Nothing here depends on the host's own zone.
+import { atTime, dayOf, type LocalSpan } from '@bunting/core';
+import { tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+export interface Span {
+  startsAt: Date;
+  endsAt: Date;
+}
+
+function offsetAt(time: number, zone: string): number {
+  return tzOffset(zone, new Date(time)) * millisecondsInMinute;
+}
+
+export function toLocal(instant: Date, zone: string): string {
+  return new Date(instant.getTime() + offsetAt(instant.getTime(), zone)).toISOString().slice(0, 16);
+}
+
+/** Like PostgreSQL: a skipped time lands after the gap, and a repeated time means its second turn. */
+export function toInstant(local: string, zone: string): Date {
+  const wallClock = Date.parse(`${local}Z`);
+  const offsetAfter = offsetAt(wallClock + millisecondsInDay, zone);
+  const isInForce = offsetAt(wallClock - offsetAfter, zone) === offsetAfter;
+  return new Date(wallClock - (isInForce ? offsetAfter : offsetAt(wallClock - millisecondsInDay, zone)));
+}
+
+export function dayIn(instant: Date, zone: string): string {
+  return dayOf(toLocal(instant, zone));
+}
+
+export function startOfDay(day: string, zone: string): Date {
+  return toInstant(atTime(day, '00:00'), zone);
+}
+
+export function toLocalSpan({ startsAt, endsAt }: Span, zone: string): LocalSpan {
+  return { startsLocal: toLocal(startsAt, zone), endsLocal: toLocal(endsAt, zone) };
+}
+
+/** A span as responses carry it. */
+export function presentSpan(span: Span, zone: string): LocalSpan & Record<keyof Span, string> {
+  return {
+    startsAt: span.startsAt.toISOString(),
+    endsAt: span.endsAt.toISOString(),
+    ...toLocalSpan(span, zone),
+  };
+}
