@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, space } from '../../theme';
+
+export function Loading(): ReactNode {
+  return <ActivityIndicator aria-label="Loading" size="large" color={colors.action} style={styles.spinner} />;
+}
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, padding: space.xxl },
+});

@@ -1,0 +1,93 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, column, corners, motion, space } from '../../theme';
+import { Text } from '../basics/Text';
+import { IconButton } from '../controls/IconButton';
+import { Row } from '../layout/Stack';
+import { InSheetContext } from './in-sheet';
+import { Overlay } from './Overlay';
+import { Scrim } from './Scrim';
+import { ToastOutlet } from './ToastOutlet';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stops a drag from closing it, while it holds something unsaved. */
+  pinned?: boolean;
+}
+
+const ANIMATION = { duration: motion.sheetMs };
+
+// The library's own handle and background announce themselves as sliders.
+function Handle(): ReactNode {
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+function Background({ style }: ViewProps): ReactNode {
+  return <View style={[style, styles.background]} />;
+}
+
+function Panel({ title, onClose, children, pinned }: SheetProps): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <BottomSheet
+      topInset={top + space.xl}
+      enablePanDownToClose={!pinned}
+      enableContentPanningGesture={false}
+      onClose={onClose}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION}
+      handleComponent={Handle}
+      backgroundComponent={Background}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
+          <Row style={styles.header}>
+            <Text variant="heading" role="heading" aria-level={2} grow>
+              {title}
+            </Text>
+            <IconButton variant="bare" icon={X} label="Close" onPress={onClose} />
+          </Row>
+          <InSheetContext value>{children}</InSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+/** A bottom sheet, open for as long as it is rendered. It grows with its content, and then scrolls. */
+export function Sheet(props: SheetProps): ReactNode {
+  return (
+    <Overlay label={props.title} onRequestClose={props.onClose}>
+      <Scrim onPress={props.onClose} />
+      <View style={styles.column}>
+        <Panel {...props} />
+      </View>
+      <ToastOutlet overSheet />
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, pointerEvents: 'box-none', ...column },
+  background: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: corners.card,
+    borderTopRightRadius: corners.card,
+  },
+  handleArea: { alignItems: 'center', paddingVertical: space.sm },
+  handle: { width: 36, height: 4, borderRadius: corners.full, backgroundColor: colors.line },
+  content: { paddingHorizontal: space.edge, gap: space.md },
+  header: { marginRight: -space.md, marginBottom: -space.sm },
+});

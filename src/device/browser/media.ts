@@ -1,0 +1,3 @@
+import type { Media } from '../media';
+
+export const media: Media = {};

@@ -1,0 +1,3 @@
+import type { LocalNotifications } from '../notifications';
+
+export const notifications: LocalNotifications = {};

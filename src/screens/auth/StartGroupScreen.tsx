@@ -1,0 +1,3 @@
+export function StartGroupScreen(): null {
+  return null;
+}

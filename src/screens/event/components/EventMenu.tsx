@@ -1,0 +1,1 @@
+export const EventMenu: (props: Record<string, unknown>) => null = () => null;

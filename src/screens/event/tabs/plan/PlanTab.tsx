@@ -1,0 +1,3 @@
+import type { EventTabProps } from '../../../../navigation/types';
+
+export const PlanTab: (props: EventTabProps<'Plan'>) => null = () => null;

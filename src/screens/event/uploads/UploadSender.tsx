@@ -1,0 +1,3 @@
+export function UploadSender(): null {
+  return null;
+}

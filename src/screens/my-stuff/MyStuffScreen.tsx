@@ -1,0 +1,3 @@
+export function MyStuffScreen(): null {
+  return null;
+}

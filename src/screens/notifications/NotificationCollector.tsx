@@ -1,0 +1,3 @@
+export function NotificationCollector(): null {
+  return null;
+}
