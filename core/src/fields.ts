@@ -5,7 +5,7 @@ import { countOf } from './words';
 
 const { characters, years } = LIMITS;
 
-// eslint-disable-next-line no-control-regex -- these, and half of an emoji, are what PostgreSQL or a page can't hold
+// Neither PostgreSQL nor a page can hold these, or half of an emoji.
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff]/u;
 
 function typedText(max: number, missing: string, tidy: (text: string) => string): z.ZodString {
@@ -83,3 +83,8 @@ export const ENDS_TOO_EARLY = 'The end must be after the start.';
 
 /** A create may carry its own id, so that sending it again makes no second record. */
 export const ownIdShape = { id: idField.optional() };
+
+/** The records that a call acts on together. */
+export const chosenIdsSchema = z.object({
+  ids: z.array(idField, 'Choose at least one.').min(1, 'Choose at least one.'),
+});

@@ -31,3 +31,13 @@ export function matchesSearch(search: string, texts: (string | null | undefined)
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** "A, B and C". Hermes has no Intl.ListFormat. */
+export function listOf(parts: string[]): string {
+  return [parts.slice(0, -1).join(', '), ...parts.slice(-1)].filter(Boolean).join(' and ');
+}
+
+/** "3 tasks and 1 signup" from `{ task: 3, file: 0, signup: 1 }`. */
+export function listCounts(counts: Record<string, number>): string {
+  return listOf(Object.entries(counts).flatMap(([noun, count]) => (count > 0 ? countOf(count, noun) : [])));
+}

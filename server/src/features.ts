@@ -1,5 +1,4 @@
 // Everything that the server answers and does by itself. A new feature adds its lines here.
-import { authRoutes } from './auth/routes';
 import { forgetExpiredSignIns } from './auth/sweeps';
 import { calendarRoutes } from './calendar/routes';
 import { directoryRoutes } from './directory/routes';
@@ -7,35 +6,41 @@ import { fileRoutes } from './files/routes';
 import { healthRoutes } from './http/health';
 import type { Routes } from './http/routes';
 import { webAppRoutes } from './http/web-app';
+import { forgetHeededWithdrawals } from './mail/outbox';
 import { moneyRoutes } from './money/routes';
 import { myStuffRoutes } from './my-stuff/routes';
 import { emailUncollectedNotifications } from './notifications/email-uncollected';
 import { notificationRoutes } from './notifications/routes';
 import { orgRoutes } from './orgs/routes';
 import { notifyDueTasks } from './plan/due-tasks';
-import { planRoutes } from './plan/routes';
+import { areaRoutes } from './plan/area-routes';
+import { taskRoutes } from './plan/task-routes';
 import { publicRoutes } from './public/routes';
 import type { ScheduledSweep } from './time/sweeper';
 import { announcementRoutes } from './volunteers/announcements/routes';
-import { deliveryRoutes } from './volunteers/delivery/routes';
+import { handoutRoutes } from './volunteers/handouts/routes';
 import { queueDueReminders } from './volunteers/reminders/sweep';
 import { rosterRoutes } from './volunteers/roster/routes';
 import { spotRoutes } from './volunteers/spots/routes';
 import { eventRoutes } from './workflows/events/routes';
+import { eventLifecycleRoutes } from './workflows/events/lifecycle-routes';
+import { gettingInRoutes } from './workflows/getting-in/routes';
 import { membershipRoutes } from './workflows/membership/routes';
 
 export const routes: Routes[] = [
   healthRoutes,
   webAppRoutes,
-  authRoutes,
+  gettingInRoutes,
   orgRoutes,
   membershipRoutes,
   eventRoutes,
-  planRoutes,
+  eventLifecycleRoutes,
+  areaRoutes,
+  taskRoutes,
   spotRoutes,
   rosterRoutes,
   announcementRoutes,
-  deliveryRoutes,
+  handoutRoutes,
   publicRoutes,
   moneyRoutes,
   fileRoutes,
@@ -51,4 +56,5 @@ export const sweeps: ScheduledSweep[] = [
   // Apps get 30 seconds to collect a notification, and the email must still leave within the minute.
   { run: emailUncollectedNotifications, everySeconds: 10 },
   { run: forgetExpiredSignIns, everySeconds: 60 },
+  { run: forgetHeededWithdrawals, everySeconds: 60 },
 ];

@@ -27,7 +27,7 @@ export interface Work extends Pick<Parts, 'push' | 'fileStore' | 'publicUrl'> {
   now: Date;
   /** For what can't be rolled back, such as taking a file off the disk. */
   afterCommit(action: () => void | Promise<void>): void;
-  wakeMailSender(): void;
+  wakeMailSender: () => void;
 }
 
 export type Transact = <Result>(job: (work: Work) => Promise<Result>) => Promise<Result>;

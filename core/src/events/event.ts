@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { centsField } from '../amounts/amounts';
 import {
+  dateField,
   idField,
   instantField,
   localTimeField,
@@ -49,5 +50,36 @@ const editable = z.object({
 export const newEventSchema = editable.extend(ownIdShape);
 export type NewEvent = z.infer<typeof newEventSchema>;
 
-export const eventChangesSchema = editable.partial();
+export const eventChangesSchema = editable.partial().extend({
+  /** Whether open tasks' due dates follow a new date. They do unless this is false. */
+  moveDueDates: z.boolean().optional(),
+  /** Whether spots follow when the start and the end move by the same time of day. They do unless this is false. */
+  moveSpotTimes: z.boolean().optional(),
+});
 export type EventChanges = z.infer<typeof eventChangesSchema>;
+
+export const repeatSchema = z.object({ ...ownIdShape, date: dateField, title: titleField.optional() });
+export type Repeat = z.infer<typeof repeatSchema>;
+
+export const editPreviewSchema = z.object({
+  spotsMoved: z.number(),
+  dueDatesMoved: z.number(),
+  membersTold: z.number(),
+  volunteersTold: z.number(),
+});
+export type EditPreview = z.infer<typeof editPreviewSchema>;
+
+export const deletionPreviewSchema = z.object({
+  tasks: z.number(),
+  signups: z.number(),
+  shoppingItems: z.number(),
+  expenses: z.number(),
+  receipts: z.number(),
+  otherFiles: z.number(),
+  volunteersTold: z.number(),
+});
+export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;
+
+export function isPast(event: Pick<PlannedEvent, 'pastAt'>, now: number): boolean {
+  return Date.parse(event.pastAt) <= now;
+}

@@ -1,2 +1,3 @@
 export * from './event';
+export * from './move';
 export * from './progress';

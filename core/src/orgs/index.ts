@@ -1,2 +1,3 @@
 export * from './member';
 export * from './organization';
+export * from './sign-in';

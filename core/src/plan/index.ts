@@ -1,2 +1,3 @@
 export * from './area';
+export * from './pasted-plan';
 export * from './task';

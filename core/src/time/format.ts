@@ -3,13 +3,14 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
-import type { Language } from '../words';
+import { listCounts, type Language } from '../words';
 import { dayOf, daysBetween, timeOf, type LocalSpan } from './wall-clock';
 
 const DAY_STYLES = {
+  year: { en: 'yyyy', es: 'yyyy' },
+  dayOfMonth: { en: 'd', es: 'd' },
   month: { en: 'MMM', es: 'MMM' },
   shortWeekday: { en: 'EEE', es: 'EEE' },
-  weekday: { en: 'EEEE', es: 'EEEE' },
   brief: { en: 'MMM d', es: 'd MMM' },
   briefWithYear: { en: 'MMM d, yyyy', es: 'd MMM yyyy' },
   short: { en: 'EEE, MMM d', es: 'EEE, d MMM' },
@@ -70,4 +71,9 @@ export function formatTimeSpan({ startsLocal, endsLocal }: LocalSpan, style: Tim
 /** "Sat, Oct 23 · 2:00–3:00 PM". */
 export function formatWhen(span: LocalSpan, style: TimeStyle = {}): string {
   return `${formatDay(span.startsLocal, 'short', style.language)} · ${formatTimeSpan(span, style)}`;
+}
+
+/** "1 hour and 30 minutes". */
+export function formatDuration(minutes: number): string {
+  return listCounts({ hour: Math.floor(minutes / 60), minute: minutes % 60 });
 }

@@ -48,11 +48,12 @@ function signedOut(): Refusal {
   return new Refusal(401, 'signed_out', 'Please sign in again.');
 }
 
-async function activate(db: Queries, member: MemberRow): Promise<void> {
+/** Invitations are taken up at first use: a sign-in, or a call from someone who is signed in already. */
+export async function activateMemberships(db: Queries, email: string, which?: SQL): Promise<void> {
   await db
     .update(members)
-    .set({ status: 'active', userId: member.email })
-    .where(and(eq(members.id, member.id), eq(members.status, 'invited')));
+    .set({ status: 'active', userId: email })
+    .where(and(eq(members.email, email), eq(members.status, 'invited'), which));
 }
 
 async function guard(request: FastifyRequest): Promise<void> {
@@ -81,7 +82,7 @@ async function guard(request: FastifyRequest): Promise<void> {
   if (member.status === 'removed') {
     throw new Refusal(403, 'membership_removed', 'You are no longer a member of this group.');
   }
-  if (member.status === 'invited') await activate(db, member);
+  if (member.status === 'invited') await activateMemberships(db, email, eq(members.id, member.id));
   if (!can(member, access)) throw forbidden();
   request.caller = { member: { ...member, status: 'active' }, org };
 }

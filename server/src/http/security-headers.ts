@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 const NOTHING_ALLOWED = {
   'default-src': "'none'",
   'base-uri': "'none'",
@@ -22,4 +24,9 @@ export function securityHeaders(publicUrl: string): Record<string, string> {
     'x-robots-tag': 'noindex',
     ...(publicUrl.startsWith('https:') && { 'strict-transport-security': 'max-age=31536000' }),
   };
+}
+
+/** Names one inline style or script in a policy. */
+export function hashSource(inlineText: string): string {
+  return `'sha256-${createHash('sha256').update(inlineText).digest('base64')}'`;
 }

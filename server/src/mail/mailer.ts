@@ -8,7 +8,7 @@ export interface OutgoingEmail {
 }
 
 export interface Mailer {
-  /** Resolves once the mail server has taken the email. */
-  send(email: OutgoingEmail): Promise<void>;
+  /** 'refused' is final. A failure that may pass is thrown, and the email is tried again. */
+  send(email: OutgoingEmail): Promise<'sent' | 'refused'>;
   close(): void;
 }

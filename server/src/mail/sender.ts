@@ -1,57 +1,72 @@
-import { and, eq, lte } from 'drizzle-orm';
+// Keeps the outbox moving: woken after each commit that queued mail, and each second for retries and for
+// mail that another process left behind.
 import type { FastifyBaseLogger } from 'fastify';
-import { outbox } from '../db/schema';
 import { describeError } from '../http/describe-error';
 import type { Parts } from '../parts';
+import { sendBatch } from './send-batch';
+
+/** Batches under way at once. Each holds a database connection, and the rest are left to requests. */
+const LANES = 3;
+const POLL_MS = 1000;
 
 interface MailSender {
   start: () => void;
+  /** Resolves when the batches under way have finished. */
   stop: () => Promise<void>;
   wake: () => void;
   deliverDue: () => Promise<void>;
 }
 
-export function createMailSender({ db, mailer, clock }: Parts, log: FastifyBaseLogger): MailSender {
+export function createMailSender(parts: Parts, log: FastifyBaseLogger): MailSender {
+  const lanes = new Set<Promise<void>>();
   let poll: NodeJS.Timeout | undefined;
-  let round = Promise.resolve();
+  let wakeUps = 0;
 
-  function sendNext(): Promise<boolean> {
-    return db.transaction(async (tx) => {
-      const [email] = await tx
-        .select()
-        .from(outbox)
-        .where(and(eq(outbox.status, 'waiting'), lte(outbox.nextAttemptAt, clock.now())))
-        .orderBy(outbox.priority, outbox.position)
-        .limit(1)
-        .for('update', { skipLocked: true });
-      if (!email?.content) return false;
-      await mailer.send({ ...email, content: email.content });
-      await tx
-        .update(outbox)
-        .set({ status: 'sent', content: null, settledAt: clock.now() })
-        .where(eq(outbox.id, email.id));
-      return true;
-    });
+  async function drain(): Promise<void> {
+    while (poll) {
+      const wakeUpsBefore = wakeUps;
+      const attempts = await sendBatch(parts);
+      const failures = attempts.filter(({ status }) => status === 'waiting');
+      if (failures[0])
+        log.warn({ reason: describeError(failures[0].error).reason }, 'Mail will be tried again');
+
+      if (attempts.length > failures.length) openLane();
+      // Nothing is due, or the mail server is down and shouldn't be hammered. The next poll looks again.
+      else if (wakeUps === wakeUpsBefore) return;
+    }
   }
 
-  function deliverDue(): Promise<void> {
-    round = round
-      .then(async () => {
-        while (await sendNext());
-      })
-      .catch((error: unknown) => log.warn(describeError(error), 'Mail could not be sent'));
-    return round;
+  function openLane(): void {
+    if (lanes.size >= LANES) return;
+    const lane: Promise<void> = drain()
+      .catch((error: unknown) => log.error(describeError(error), 'The outbox could not be read'))
+      .finally(() => lanes.delete(lane));
+    lanes.add(lane);
+  }
+
+  function wake(): void {
+    wakeUps += 1;
+    openLane();
+  }
+
+  async function settled(): Promise<void> {
+    while (lanes.size > 0) await Promise.all(lanes);
   }
 
   return {
+    wake,
     start() {
-      poll = setInterval(() => void deliverDue(), 1000);
+      poll = setInterval(openLane, POLL_MS);
+      openLane();
     },
-    async stop() {
+    stop() {
       clearInterval(poll);
-      await round;
+      poll = undefined;
+      return settled();
     },
-    wake: () => void deliverDue(),
-    deliverDue,
+    deliverDue() {
+      wake();
+      return settled();
+    },
   };
 }

@@ -1,7 +1,11 @@
-import type { EmailBlock, EmailContent, EmailLink } from './content';
+import type { EmailBlock, EmailColumn, EmailContent, EmailLink } from './content';
 
 function linkAsText({ label, url }: EmailLink): string {
   return `${label}: ${url}`;
+}
+
+function columnAsText({ label, lines }: EmailColumn): string {
+  return `${label}: ${lines.join(' · ')}`;
 }
 
 function blockAsText(block: EmailBlock): string {
@@ -11,6 +15,8 @@ function blockAsText(block: EmailBlock): string {
       return block.text;
     case 'card':
       return [block.title, ...block.lines, ...(block.links ?? []).map(linkAsText)].join('\n');
+    case 'change':
+      return blockAsText({ ...block, type: 'card', lines: [block.before, block.after].map(columnAsText) });
     case 'button':
       return linkAsText(block);
   }

@@ -1,6 +1,7 @@
-import { memberSchema, organizationSchema } from '@bunting/core';
+import { invitationSchema, memberSchema, organizationSchema } from '@bunting/core';
 import { orgParams, type Routes } from '../http/routes';
 import { dayIn } from '../time/zones';
+import { inviteMember } from './invitations';
 import { listMembers } from './members';
 
 export const orgRoutes: Routes = async (app) => {
@@ -28,5 +29,20 @@ export const orgRoutes: Routes = async (app) => {
       schema: { summary: 'List the members', params: orgParams, response: { 200: memberSchema.array() } },
     },
     ({ params }) => listMembers(app.parts.db, params.orgId),
+  );
+
+  app.post(
+    '/orgs/:orgId/members',
+    {
+      config: { access: 'manageGroup' },
+      schema: {
+        summary: 'Invite a member',
+        params: orgParams,
+        body: invitationSchema,
+        response: { 201: memberSchema },
+      },
+    },
+    async ({ caller, body }, reply) =>
+      reply.status(201).send(await app.transact((work) => inviteMember(work, caller, body))),
   );
 };

@@ -1,7 +1,7 @@
-import { ENDS_TOO_EARLY, minutesBetween, type LocalSpan } from '@bunting/core';
+import { ENDS_TOO_EARLY, minutesBetween, moveSpan, type LocalSpan, type Move } from '@bunting/core';
 import { addMinutes } from 'date-fns/addMinutes';
 import { invalidField } from '../http/refusal';
-import { toInstant, toLocal, type Span } from './zones';
+import { toInstant, toLocal, toLocalSpan, type Span } from './zones';
 
 /** The instants of a wall-clock span. One that starts in the hour the clocks skip keeps its length. */
 export function toSpan({ startsLocal, endsLocal }: LocalSpan, zone: string): Span {
@@ -10,4 +10,9 @@ export function toSpan({ startsLocal, endsLocal }: LocalSpan, zone: string): Spa
   const startsAt = toInstant(startsLocal, zone);
   const startWasSkipped = toLocal(startsAt, zone) !== startsLocal;
   return { startsAt, endsAt: startWasSkipped ? addMinutes(startsAt, minutes) : toInstant(endsLocal, zone) };
+}
+
+/** Moves by the wall clock, so that 10:00 is still 10:00 after the clocks have changed. */
+export function spanAfter(span: Span, move: Move, zone: string): Span {
+  return toSpan(moveSpan(toLocalSpan(span, zone), move), zone);
 }

@@ -44,3 +44,13 @@ export function presentSpan(span: Span, zone: string): LocalSpan & Record<keyof 
     ...toLocalSpan(span, zone),
   };
 }
+
+const zoneNamers = new Map<string, Intl.DateTimeFormat>();
+
+/** "EDT", or "GMT+2" where English has no short name. */
+export function zoneName(instant: Date, timeZone: string): string {
+  const namer =
+    zoneNamers.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'short' });
+  zoneNamers.set(timeZone, namer);
+  return namer.formatToParts(instant).find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
+}

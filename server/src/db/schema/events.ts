@@ -15,6 +15,7 @@ export const events = pgTable(
     description: textOrEmpty(),
     budgetTotalCents: integer().notNull().default(0),
     signupSlug: text().notNull().unique('events_signup_slug'),
+    linkReplacedAt: instant(),
     signupsOpen: boolean().notNull().default(true),
     sourceEventId: mayPointAt((): AnyPgColumn => events.id),
     createdBy: uuid()

@@ -1,13 +1,12 @@
+import { EMAIL_STATUSES } from '@bunting/core';
 import { sql } from 'drizzle-orm';
-import { index, integer, json, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { check, index, integer, json, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { EmailContent } from '../../mail/content';
-import { belongsTo, insertionOrder, instant, primaryId } from './columns';
-import { events } from './events';
-import { members } from './orgs';
+import { insertionOrder, instant, primaryId } from './columns';
 
-export const emailStatus = pgEnum('email_status', ['waiting', 'sent', 'refused', 'expired']);
+export const emailStatus = pgEnum('email_status', EMAIL_STATUSES);
 
-/** Outlives the signups and events that it speaks of, so it has no foreign keys. */
+/** No foreign key leads here or away: a row outlives what it speaks of, and is locked while it is sent. */
 export const outbox = pgTable(
   'outbox',
   {
@@ -17,9 +16,8 @@ export const outbox = pgTable(
     orgId: uuid(),
     /** Mail to one recipient on one topic goes in order. */
     topic: text(),
-    recipient: text().notNull(),
     priority: integer().notNull(),
-    /** Cleared once the email is no longer waiting. */
+    recipient: text(),
     content: json().$type<EmailContent>(),
     status: emailStatus().notNull().default('waiting'),
     attempts: integer().notNull().default(0),
@@ -28,25 +26,19 @@ export const outbox = pgTable(
     expiresAt: instant().notNull(),
     settledAt: instant(),
   },
-  (email) => [
-    index('outbox_waiting')
-      .on(email.priority, email.position)
-      .where(sql`${email.status} = 'waiting'`),
-  ],
+  (email) => {
+    const isWaiting = sql`${email.status} = 'waiting'`;
+    return [
+      index('outbox_waiting').on(email.priority, email.position).where(isWaiting),
+      index('outbox_waiting_in_order').on(email.recipient, email.topic, email.position).where(isWaiting),
+      index('outbox_waiting_by_org').on(email.orgId, email.queuedAt).where(isWaiting),
+      check(
+        'outbox_keeps_text_only_while_waiting',
+        sql`num_nonnulls(${email.recipient}, ${email.content}) = case when ${isWaiting} then 2 else 0 end`,
+      ),
+    ];
+  },
 );
 
-export const announcements = pgTable(
-  'announcements',
-  {
-    id: primaryId(),
-    eventId: belongsTo(() => events.id),
-    subject: text().notNull(),
-    body: text().notNull(),
-    sentBy: uuid()
-      .notNull()
-      .references(() => members.id),
-    sentAt: instant().notNull(),
-    recipientCount: integer().notNull(),
-  },
-  (announcement) => [index('announcements_event').on(announcement.eventId)],
-);
+/** Emails that must no longer go. Noted apart from the outbox, so that withdrawing never waits for a sender. */
+export const emailWithdrawals = pgTable('email_withdrawals', { emailId: uuid().primaryKey() });

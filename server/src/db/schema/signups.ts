@@ -1,7 +1,7 @@
 import { LANGUAGES, SIGNUP_STATUSES } from '@bunting/core';
 import { sql } from 'drizzle-orm';
 import { check, index, integer, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { belongsTo, instant, primaryId } from './columns';
+import { belongsTo, insertionOrder, instant, primaryId } from './columns';
 import { spots } from './spots';
 
 export const signupStatus = pgEnum('signup_status', SIGNUP_STATUSES);
@@ -13,6 +13,7 @@ export const signups = pgTable(
     spotId: belongsTo(() => spots.id),
     /** Shared by the signups that one press of "Sign up" made. A link opens these and no others. */
     submissionId: uuid().notNull().defaultRandom(),
+    position: insertionOrder(),
     name: text().notNull(),
     email: text().notNull(),
     phone: text(),
@@ -23,6 +24,10 @@ export const signups = pgTable(
     status: signupStatus().notNull().default('confirmed'),
     /** The SEQUENCE of the signup's calendar entry. */
     calendarSequence: integer().notNull().default(0),
+    /** Of a cookie, so that the browser that made the signup can correct its address. */
+    browserKeyHash: text(),
+    confirmationEmailId: uuid().notNull(),
+    reminderEmailId: uuid(),
     reminderSentAt: instant(),
     createdAt: instant().notNull(),
   },

@@ -1,3 +1,70 @@
-import type { Sweep } from '../../parts';
+import { randomUUID } from 'node:crypto';
+import { groupBy } from '@bunting/core';
+import { addHours } from 'date-fns/addHours';
+import { and, between, eq, isNull, sql } from 'drizzle-orm';
+import { events, organizations, signups, spots } from '../../db/schema';
+import { lockEvent } from '../../events/lock-event';
+import { queueEmails } from '../../mail/outbox';
+import type { Sweep, Work } from '../../parts';
+import { dayIn } from '../../time/zones';
+import { reminderEmail } from '../emails/reminder';
+import { confirmedShifts, isConfirmed, type Shift } from '../shifts';
+import { isReminderDue, LONGEST_NOTICE_HOURS } from './timing';
 
-export const queueDueReminders: Sweep = async () => {};
+async function eventsWithRemindersDue({ tx, now }: Work): Promise<Set<string>> {
+  const unreminded = await tx
+    .select({
+      spot: { eventId: spots.eventId, startsAt: spots.startsAt },
+      createdAt: sql`min(${signups.createdAt})`.mapWith(signups.createdAt),
+      zone: organizations.timezone,
+    })
+    .from(spots)
+    .innerJoin(signups, and(eq(signups.spotId, spots.id), isConfirmed, isNull(signups.reminderSentAt)))
+    .innerJoin(events, eq(events.id, spots.eventId))
+    .innerJoin(organizations, eq(organizations.id, events.orgId))
+    .where(between(spots.startsAt, now, addHours(now, LONGEST_NOTICE_HOURS)))
+    .groupBy(spots.id, organizations.timezone);
+  return new Set(
+    unreminded.filter((oldest) => isReminderDue(oldest, oldest.zone, now)).map(({ spot }) => spot.eventId),
+  );
+}
+
+/** One reminder for each address and day. It lists all of that day's shifts, lest one seem to be off. */
+async function remindVolunteers(work: Work, eventId: string): Promise<void> {
+  const { tx, now } = work;
+  const event = await lockEvent(tx, eventId, 'update');
+  const zone = event.org.timezone;
+  const isDue = (shift: Shift): boolean => shift.reminderSentAt === null && isReminderDue(shift, zone, now);
+
+  const upcoming = await confirmedShifts(
+    tx,
+    eventId,
+    between(spots.startsAt, now, addHours(now, LONGEST_NOTICE_HOURS)),
+  );
+  const reminders = [
+    ...groupBy(upcoming, ({ email, spot }) => `${dayIn(spot.startsAt, zone)} ${email}`).values(),
+  ]
+    .filter((shifts) => shifts.some(isDue))
+    .map((shifts) => ({ emailId: randomUUID(), shifts }));
+
+  await queueEmails(
+    work,
+    reminders.map(({ emailId, shifts }) => ({ ...reminderEmail(work, event, shifts), id: emailId })),
+  );
+  const named = reminders.flatMap(({ emailId, shifts }) =>
+    shifts.map((shift) => ({ id: shift.id, emailId, sentAt: isDue(shift) ? now : shift.reminderSentAt })),
+  );
+  await tx.execute(sql`
+    update signups set reminder_email_id = named."emailId", reminder_sent_at = named."sentAt"
+    from json_to_recordset(${JSON.stringify(named)}) as named (id uuid, "emailId" uuid, "sentAt" timestamptz)
+    where signups.id = named.id`);
+}
+
+export const queueDueReminders: Sweep = async (transact) => {
+  const failures: unknown[] = [];
+  for (const eventId of await transact(eventsWithRemindersDue)) {
+    // One event's failure must not cost the others their reminders.
+    await transact((work) => remindVolunteers(work, eventId)).catch((error: unknown) => failures.push(error));
+  }
+  if (failures.length > 0) throw new AggregateError(failures);
+};

@@ -1,0 +1,44 @@
+/** @jsxRuntime automatic @jsxImportSource preact */
+// The one layout of everything that is printed or saved as a PDF.
+import type { FastifyReply } from 'fastify';
+import type { ComponentChildren, VNode } from 'preact';
+import { contentPolicy, hashSource } from '../http/security-headers';
+import { Flags, HTML_MIME, readStyleSheet, renderDocument } from './html';
+
+const STYLES = readStyleSheet('printout.css');
+const POLICY = contentPolicy({ 'style-src': hashSource(STYLES) });
+
+interface PrintoutProps {
+  caption: string;
+  title: string;
+  details: string;
+  /** Large and centred, for a wall. */
+  poster?: boolean;
+  children: ComponentChildren;
+}
+
+export function Printout({ caption, title, details, poster, children }: PrintoutProps): VNode {
+  return (
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>{title}</title>
+        <style dangerouslySetInnerHTML={{ __html: STYLES }} />
+      </head>
+      <body class={poster ? 'poster' : undefined}>
+        <header>
+          <Flags />
+          <p class="soft">{caption}</p>
+          <h1>{title}</h1>
+          <p>{details}</p>
+        </header>
+        <main>{children}</main>
+      </body>
+    </html>
+  );
+}
+
+export function sendPrintout(reply: FastifyReply, printout: VNode): FastifyReply {
+  return reply.type(HTML_MIME).header('content-security-policy', POLICY).send(renderDocument(printout));
+}

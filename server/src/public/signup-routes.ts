@@ -1,0 +1,124 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
+import type { Routes } from '../http/routes';
+import { shiftPath } from '../volunteers/shifts';
+import { catalogs } from '../volunteers/words/catalogs';
+import { draftOf, setbackOf } from './draft';
+import { asPage, seeOther, sendPage } from './pages/page';
+import { signupPage, type SignupOutcome } from './pages/signup-page';
+import { renderedSignupPage } from './page-cache';
+import { prepareSnapshots, publicEventOf } from './public-event';
+import { addressSchema, bookedSchema, publicEventSchema, slugParams, submissionSchema } from './schemas';
+import { languageOf, markBrowser, wantsJson } from './visitor';
+import { emailMySignups, signUp } from './volunteer-actions';
+
+export const signupRoutes: Routes = async (app) => {
+  const { db, clock, publicUrl } = app.parts;
+  const snapshotOf = prepareSnapshots(db);
+
+  /** The signup page again, with fresh counts and all that the visitor picked and typed. */
+  async function showAgain(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    slug: string,
+    outcome: SignupOutcome,
+  ): Promise<FastifyReply> {
+    const event = publicEventOf(await snapshotOf(slug), clock.now());
+    const page = signupPage({
+      slug,
+      event,
+      language: languageOf(request),
+      draft: draftOf(request.body),
+      outcome,
+    });
+    return sendPage(reply.status(outcome.status), page);
+  }
+
+  app.get(
+    '/public/:slug',
+    {
+      config: { access: 'anyone' },
+      schema: {
+        summary: 'Get the signup page, or its data as JSON',
+        params: slugParams,
+        response: { 200: publicEventSchema },
+      },
+    },
+    async (request, reply) => {
+      const { slug } = request.params;
+      const snapshot = await snapshotOf(slug);
+      if (wantsJson(request)) return publicEventOf(snapshot, clock.now());
+
+      const { html, gzipped } = renderedSignupPage(slug, languageOf(request), snapshot, clock.now());
+      if (!new Negotiator(request).encoding(['gzip'])) return asPage(reply).send(html);
+      return asPage(reply).header('content-encoding', 'gzip').send(gzipped);
+    },
+  );
+
+  app.post(
+    '/public/:slug/signups',
+    {
+      config: { access: 'anyone' },
+      attachValidation: true,
+      schema: {
+        summary: 'Sign up for one or more spots: all of them, or none',
+        params: slugParams,
+        body: submissionSchema,
+        response: { 201: bookedSchema },
+      },
+    },
+    async (request, reply) => {
+      const { params, body } = request;
+      try {
+        if (request.validationError) throw request.validationError;
+        const booking = {
+          language: languageOf(request),
+          ...body,
+          browserKeyHash: markBrowser(request, reply),
+        };
+        const shifts = await app.transact((work) => signUp(work, params.slug, booking));
+        const path = shiftPath('signups', shifts[0]);
+        if (wantsJson(request))
+          return reply.status(201).send({ manageUrl: publicUrl + path, signups: shifts });
+        return seeOther(reply, `${path}?done=signup`);
+      } catch (error) {
+        if (wantsJson(request)) throw error;
+        return showAgain(request, reply, params.slug, setbackOf(error, catalogs[languageOf(request)]));
+      }
+    },
+  );
+
+  app.post(
+    '/public/:slug/my-signups',
+    {
+      config: { access: 'anyone' },
+      attachValidation: true,
+      schema: { summary: "Email an address's signups to it", params: slugParams, body: addressSchema },
+    },
+    async (request, reply) => {
+      const { params, body } = request;
+      try {
+        if (request.validationError) throw request.validationError;
+        await app.transact((work) => emailMySignups(work, params.slug, body.email));
+      } catch (error) {
+        if (wantsJson(request)) throw error;
+        return showAgain(request, reply, params.slug, {
+          ...setbackOf(error, catalogs[languageOf(request)]),
+          lookup: 'failed',
+        });
+      }
+      return wantsJson(request)
+        ? reply.status(202).send(body)
+        : showAgain(request, reply, params.slug, { status: 200, lookup: 'sent' });
+    },
+  );
+
+  // After a refusal these stand in the address bar, from where they get reopened and passed on.
+  for (const form of ['signups', 'my-signups']) {
+    app.get(
+      `/public/:slug/${form}`,
+      { config: { access: 'anyone' }, schema: { hide: true, params: slugParams } },
+      (request, reply) => seeOther(reply, `/public/${request.params.slug}?lang=${languageOf(request)}`),
+    );
+  }
+};
