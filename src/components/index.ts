@@ -14,6 +14,8 @@ export * from './controls/ContactLink';
 export * from './controls/FloatingAction';
 export * from './controls/IconButton';
 export * from './controls/SearchField';
+export * from './controls/SelectionBar';
+export * from './controls/SwipeToAct';
 export * from './controls/SwitchRow';
 export * from './controls/Touchable';
 
@@ -23,11 +25,11 @@ export * from './feedback/Loaded';
 export * from './feedback/Loading';
 export * from './feedback/Notice';
 
-export * from './forms/CheckField';
 export * from './forms/ChoiceField';
 export * from './forms/FormSheet';
 export * from './forms/Input';
 export * from './forms/MomentField';
+export * from './forms/SearchableField';
 export * from './forms/SubmitButton';
 export * from './forms/TextField';
 export * from './forms/use-form';
@@ -44,5 +46,6 @@ export * from './layout/Stack';
 export * from './overlays/dialogs';
 export * from './overlays/MenuSheet';
 export * from './overlays/OverlayHost';
+export * from './overlays/PickerSheet';
 export * from './overlays/Sheet';
 export * from './overlays/toasts';

@@ -10,6 +10,7 @@ import { EventScreen } from '../screens/event/EventScreen';
 import { MembersScreen } from '../screens/members/MembersScreen';
 import { NotificationSettingsScreen } from '../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { RosterScreen } from '../screens/roster/RosterScreen';
 import { useSession } from '../stores/session.store';
 import { BoardGate } from './BoardGate';
 import { HomeTabs } from './HomeTabs';
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactNode {
               <>
                 <Stack.Screen name="Home" component={HomeTabs} />
                 <Stack.Screen name="Event" component={EventScreen} getId={({ params }) => params.eventId} />
+                <Stack.Screen name="Roster" component={RosterScreen} />
                 <Stack.Screen name="Notifications" component={NotificationsScreen} />
                 <Stack.Screen
                   name="NotificationSettings"

@@ -22,6 +22,7 @@ export const links: LinkingOptions<StackParams> = {
           Files: 'files',
         },
       },
+      Roster: 'events/:eventId/roster',
       Notifications: 'notifications',
       NotificationSettings: 'notification-settings',
       Members: 'members',

@@ -19,10 +19,11 @@ export type EventTabParams = {
 };
 
 export type StackParams = {
-  SignIn: undefined;
+  SignIn: { email?: string } | undefined;
   StartGroup: undefined;
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   Event: { eventId: string } & NavigatorScreenParams<EventTabParams>;
+  Roster: { eventId: string };
   Notifications: undefined;
   NotificationSettings: undefined;
   Members: undefined;

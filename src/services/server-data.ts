@@ -15,15 +15,31 @@ export function keyOf(path: string): string[] {
   return path.split('/').slice(1);
 }
 
+/** A read in the middle of a change would briefly undo what is already shown. */
+function changesSettled(queryClient: QueryClient): Promise<void> {
+  return new Promise((resolve) => {
+    if (queryClient.isMutating() === 0) return resolve();
+    const stopWaiting = queryClient.getMutationCache().subscribe(() => {
+      if (queryClient.isMutating() > 0) return;
+      stopWaiting();
+      resolve();
+    });
+  });
+}
+
 /** Reads a path, and keeps it fresh for as long as its screen is the one in view. */
-export function useResource<Data>(path: string): UseQueryResult<Data> {
+export function useResource<Data>(path: string, knownAlready?: Data): UseQueryResult<Data> {
   const queryClient = useQueryClient();
   return useQuery({
+    initialData: knownAlready,
+    initialDataUpdatedAt: 0,
     queryKey: keyOf(path),
-    queryFn: () => api.get<Data>(path),
+    async queryFn() {
+      await changesSettled(queryClient);
+      return api.get<Data>(path);
+    },
     subscribed: useIsFocused(),
-    // A poll in the middle of a change would briefly undo what is already shown.
-    refetchInterval: () => (queryClient.isMutating() > 0 ? REFRESH_MS * 2 : REFRESH_MS),
+    refetchInterval: REFRESH_MS,
   });
 }
 
@@ -33,6 +49,8 @@ export type Change<Input, Result = unknown> = (input: Input) => Promise<Result>;
 export type EditCache = <Data>(path: string, edit: (data: Data) => Data) => void;
 
 interface ChangeOptions<Input, Result> {
+  /** Changes that name the same line reach the server one by one, in the order in which they were made. */
+  line?: string;
   /** Shows the change before the server answers. If the call fails, what it returns is run to take that back. */
   showAtOnce?: (input: Input, edit: EditCache) => () => void;
   /** Shows the server's answer without waiting for the lists to be read again. */
@@ -52,19 +70,17 @@ function cacheEditor(queryClient: QueryClient): EditCache {
 /** A call that changes something. Afterwards everything counts as stale, so no list can miss the change. */
 export function useChange<Input = void, Result = unknown>(
   send: Change<Input, Result>,
-  { showAtOnce, showResult }: ChangeOptions<Input, Result> = {},
+  { line, showAtOnce, showResult }: ChangeOptions<Input, Result> = {},
 ): Change<Input, Result> {
   const queryClient = useQueryClient();
   const edit = cacheEditor(queryClient);
   return useMutation({
+    scope: line === undefined ? undefined : { id: line },
     mutationFn: (input: Input) => send(input),
     onMutate: (input) => ({ takeBack: showAtOnce?.(input, edit) }),
     onSuccess: (result, input) => showResult?.(result, edit, input),
     onError: (_error, _input, shown) => shown?.takeBack?.(),
-    onSettled() {
-      const isLastUnderWay = queryClient.isMutating() === 1;
-      void queryClient.invalidateQueries({ refetchType: isLastUnderWay ? 'active' : 'none' });
-    },
+    onSettled: () => void queryClient.invalidateQueries(),
   }).mutateAsync;
 }
 

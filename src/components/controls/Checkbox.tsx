@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, corners, sizes } from '../../theme';
+import { colors, corners, sizes, space } from '../../theme';
 import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
 import { Touchable } from './Touchable';
 
 interface CheckMarkProps {
@@ -12,7 +13,7 @@ interface CheckMarkProps {
   faint?: boolean;
 }
 
-export function CheckMark({ checked, meaning = 'done', faint }: CheckMarkProps): ReactNode {
+function CheckMark({ checked, meaning = 'done', faint }: CheckMarkProps): ReactNode {
   const fill = meaning === 'done' ? colors.good : colors.action;
   return (
     <View
@@ -55,7 +56,18 @@ export function Checkbox({ label, onChange, ...mark }: CheckboxProps): ReactNode
   );
 }
 
+/** A box with its label beside it, for an option in a form. */
+export function CheckRow({ label, checked, onChange }: Required<Omit<CheckboxProps, 'meaning'>>): ReactNode {
+  return (
+    <Touchable role="checkbox" aria-checked={checked} onPress={() => onChange(!checked)} style={styles.row}>
+      <CheckMark meaning="chosen" checked={checked} />
+      <Text grow>{label}</Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: sizes.touch },
   target: { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center' },
   mark: {
     width: 24,

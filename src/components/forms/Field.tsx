@@ -38,6 +38,7 @@ export const fieldStyles = StyleSheet.create({
     borderRadius: corners.field,
     backgroundColor: colors.field,
   },
+  button: { justifyContent: 'center' },
   text: { ...textStyles.input, color: colors.ink },
   invalid: { borderColor: colors.dangerInk, backgroundColor: colors.dangerWash },
 });

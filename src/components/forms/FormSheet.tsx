@@ -49,9 +49,13 @@ export function FormSheet<Typed extends FieldValues>({
   }
 
   return (
-    <Sheet title={title} onClose={() => void close()} pinned={isDirty}>
+    <Sheet
+      title={title}
+      onClose={() => void close()}
+      pinned={isDirty}
+      footer={<SubmitButton form={form} label={submitLabel} />}
+    >
       {children}
-      <SubmitButton form={form} label={submitLabel} />
       {removal && <Button variant="dangerLink" label={removal.label} onPress={() => remove(removal)} />}
     </Sheet>
   );

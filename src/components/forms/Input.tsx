@@ -7,18 +7,22 @@ import { fieldStyles } from './Field';
 
 export interface InputProps extends TextInputProps {
   invalid?: boolean;
+  /** Keeps the keyboard up after the return key, for entering one thing after another. */
+  staysFocused?: boolean;
   ref?: Ref<TextInput>;
 }
 
 // The sheet's own input lifts it above a phone's keyboard, but throws on blur in a browser.
 const SheetInput = (Platform.OS === 'web' ? TextInput : BottomSheetTextInput) as ComponentType<InputProps>;
 
-export function Input({ invalid, style, ...props }: InputProps): ReactNode {
+export function Input({ invalid, staysFocused, style, ...props }: InputProps): ReactNode {
   const Control = use(InSheetContext) ? SheetInput : TextInput;
   return (
     <Control
       placeholderTextColor={colors.inkFaint}
       maxFontSizeMultiplier={2}
+      // Phones read the first of these, and react-native-web the second.
+      {...(staysFocused && { submitBehavior: 'submit', blurOnSubmit: false })}
       style={[
         fieldStyles.box,
         fieldStyles.text,

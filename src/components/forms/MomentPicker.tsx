@@ -63,7 +63,7 @@ export function MomentPicker({ mode, label, value, onChange, invalid }: MomentPi
         aria-label={label}
         aria-valuetext={shown}
         onPress={open}
-        style={[fieldStyles.box, styles.box, invalid && fieldStyles.invalid]}
+        style={[fieldStyles.box, fieldStyles.button, invalid && fieldStyles.invalid]}
       >
         <Text variant="input" color={value ? 'ink' : 'inkFaint'}>
           {shown}
@@ -86,6 +86,5 @@ export function MomentPicker({ mode, label, value, onChange, invalid }: MomentPi
 }
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'center' },
   picker: { alignSelf: 'center' },
 });

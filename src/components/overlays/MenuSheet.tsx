@@ -12,6 +12,8 @@ export interface MenuItem {
   icon: Glyph;
   /** Runs as the menu closes. The failure of a returned promise shows as a toast. */
   onPress: () => unknown;
+  /** Set where the item puts another sheet in the menu's place, which does the closing. */
+  leadsOn?: boolean;
   destroys?: boolean;
 }
 
@@ -25,7 +27,7 @@ interface MenuSheetProps {
 
 export function MenuSheet({ title, items, onClose, children }: MenuSheetProps): ReactNode {
   function choose(item: MenuItem): void {
-    onClose();
+    if (!item.leadsOn) onClose();
     attempt(item.onPress);
   }
 

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, corners, motion, space } from '../../theme';
@@ -16,6 +16,8 @@ export interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays in view under the content, however long that is. */
+  footer?: ReactNode;
   /** Stops a drag from closing it, while it holds something unsaved. */
   pinned?: boolean;
 }
@@ -35,13 +37,16 @@ function Background({ style }: ViewProps): ReactNode {
   return <View style={[style, styles.background]} />;
 }
 
-function Panel({ title, onClose, children, pinned }: SheetProps): ReactNode {
+function Panel({ title, onClose, children, footer, pinned }: SheetProps): ReactNode {
+  const [footerHeight, setFooterHeight] = useState(0);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <BottomSheet
       topInset={top + space.xl}
       enablePanDownToClose={!pinned}
       enableContentPanningGesture={false}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       onClose={onClose}
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION}
@@ -52,7 +57,10 @@ function Panel({ title, onClose, children, pinned }: SheetProps): ReactNode {
       accessibilityLabel={null}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={[styles.content, { paddingBottom: bottom + space.xl }]}>
+        {/* The sheet takes its height from this content alone, so the footer's is added to it. */}
+        <View
+          style={[styles.content, { paddingBottom: footer ? footerHeight + space.sm : bottom + space.xl }]}
+        >
           <Row style={styles.header}>
             <Text variant="heading" role="heading" aria-level={2} grow>
               {title}
@@ -62,6 +70,14 @@ function Panel({ title, onClose, children, pinned }: SheetProps): ReactNode {
           <InSheetContext value>{children}</InSheetContext>
         </View>
       </BottomSheetScrollView>
+      {footer ? (
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: bottom + space.lg }]}
+        >
+          {footer}
+        </View>
+      ) : null}
     </BottomSheet>
   );
 }
@@ -89,5 +105,6 @@ const styles = StyleSheet.create({
   handleArea: { alignItems: 'center', paddingVertical: space.sm },
   handle: { width: 36, height: 4, borderRadius: corners.full, backgroundColor: colors.line },
   content: { paddingHorizontal: space.edge, gap: space.md },
+  footer: { paddingHorizontal: space.edge, paddingTop: space.sm, gap: space.sm },
   header: { marginRight: -space.md, marginBottom: -space.sm },
 });

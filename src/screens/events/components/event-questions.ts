@@ -1,0 +1,46 @@
+// What is asked before an event is moved or deleted.
+import { listCounts, type DeletionPreview, type EditPreview, type PlannedEvent } from '@bunting/core';
+import { ask, confirm } from '../../../components';
+
+export function askPostponeOrRepeat(event: PlannedEvent): Promise<'postpone' | 'repeat' | undefined> {
+  return ask({
+    title: `${event.title} has already ended`,
+    message:
+      'Postpone it to keep its volunteers and its progress. Repeat it to keep this one as it was, and start a fresh copy.',
+    answers: [
+      { value: 'postpone', label: 'Postpone it' },
+      { value: 'repeat', label: 'Repeat it' },
+    ],
+  });
+}
+
+/** Asks nothing when the edit moves nothing and tells nobody. */
+export async function confirmEdit(preview: EditPreview): Promise<boolean> {
+  const moved = listCounts({ 'volunteer spot': preview.spotsMoved, 'due date': preview.dueDatesMoved });
+  const told = listCounts({ volunteer: preview.volunteersTold, 'board member': preview.membersTold });
+  if (!moved && !told) return true;
+  return confirm({
+    title: 'Save this change?',
+    message: `${moved && `${moved} will move with the event. `}${told || 'Nobody'} will be told.`,
+    confirmLabel: told ? 'Save and tell them' : 'Save',
+    cancelLabel: 'Keep editing',
+  });
+}
+
+export function confirmDeletion(event: PlannedEvent, preview: DeletionPreview): Promise<boolean> {
+  const contents = listCounts({
+    task: preview.tasks,
+    signup: preview.signups,
+    'shopping item': preview.shoppingItems,
+    expense: preview.expenses,
+    receipt: preview.receipts,
+    file: preview.otherFiles,
+  });
+  const told = listCounts({ volunteer: preview.volunteersTold }) || 'Nobody';
+  return confirm({
+    title: `Delete ${event.title}?`,
+    message: `${contents && `Its ${contents} will go with it. `}${told} will be emailed. This can't be undone.`,
+    confirmLabel: 'Delete event',
+    destroys: true,
+  });
+}
