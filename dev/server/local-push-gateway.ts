@@ -1,0 +1,1 @@
+export { storedPushGateway as localPushGateway } from '../../server/src/notifications/stored-push-gateway';
