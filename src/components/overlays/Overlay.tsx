@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
+import { createPile } from './pile';
 
 export interface OverlayProps {
   label: string;
@@ -9,11 +10,15 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
+// Two modal views side by side would hide each other from VoiceOver.
+const useIsTopmost = createPile();
+
 /**
  * A layer over the whole app. It is a portal, since iOS can't open a picker or a second Modal while one is
  * closing. Its children see the contexts above OverlayHost, and not those of the screen that opened it.
  */
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
+  const isTopmost = useIsTopmost();
   const requestClose = useEffectEvent(onRequestClose);
   useEffect(() => {
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -27,7 +32,7 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
     <Portal>
       <View
         role="dialog"
-        aria-modal
+        aria-modal={isTopmost}
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
         style={StyleSheet.absoluteFill}

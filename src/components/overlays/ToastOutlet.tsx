@@ -1,10 +1,10 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 import { colors, corners, lift, sizes, space } from '../../theme';
 import { Text } from '../basics/Text';
 import { Touchable } from '../controls/Touchable';
+import { createPile } from './pile';
 import { attempt, hideToast, useToast } from './toasts';
 
 interface ToastOutletProps {
@@ -12,20 +12,14 @@ interface ToastOutletProps {
 }
 
 // The app and each open sheet have an outlet. Only the topmost shows the toast, so that nothing covers it.
-const useOutlets = create<{ ids: string[] }>(() => ({ ids: [] }));
+const useIsTopmost = createPile();
 
 const ABOVE_FLOATING_ACTION = 140;
 
 export function ToastOutlet({ overSheet }: ToastOutletProps): ReactNode {
-  const id = useId();
-  const isTopmost = useOutlets(({ ids }) => ids.at(-1) === id);
+  const isTopmost = useIsTopmost();
   const toast = useToast((state) => state.toast);
   const { top, bottom } = useSafeAreaInsets();
-
-  useEffect(() => {
-    useOutlets.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => useOutlets.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
 
   if (!toast || !isTopmost) return null;
   const { text, action, isFailure } = toast;
