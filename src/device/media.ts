@@ -1,1 +1,3 @@
-export type Media = object;
+export interface Media {
+  discardCopy(id: string): Promise<void>;
+}

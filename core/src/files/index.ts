@@ -1,1 +1,1 @@
-export const FILE_KINDS = ['note', 'contract', 'flyer', 'photo', 'receipt'] as const;
+export * from './file';

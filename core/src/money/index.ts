@@ -1,1 +1,3 @@
-export {};
+export * from './expense';
+export * from './shopping-item';
+export * from './stores';

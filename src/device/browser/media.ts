@@ -1,3 +1,3 @@
 import type { Media } from '../media';
 
-export const media: Media = {};
+export const media: Media = { discardCopy: async () => {} };
