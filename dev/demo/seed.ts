@@ -5,6 +5,7 @@ import { organizations, outbox } from '../../server/src/db/schema';
 import { inviteMember } from '../../server/src/orgs/invitations';
 import type { Work } from '../../server/src/parts';
 import { foundGroup } from '../../server/src/workflows/getting-in/sign-in';
+import { seedComingsAndGoings } from './board';
 import { seedCarnival } from './carnival';
 import { Demo, DEMO_ZONE } from './demo';
 import { seedBookFair, seedLastYearsFunRun } from './other-events';
@@ -33,6 +34,7 @@ export async function seedDemoOnce(work: Work): Promise<void> {
   for (const { email } of TEST_LOGINS) await activateMemberships(tx, email);
 
   const demo = new Demo(work, { priya, jordan, alex });
+  await seedComingsAndGoings(demo);
   await seedLastYearsFunRun(demo);
   await seedBookFair(demo);
   await seedCarnival(demo);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emailField, ownIdShape, personNameField } from '../fields';
-import { ROLES, type Role } from '../permissions';
+import { can, ROLES, type Actor, type Role } from '../permissions';
 
 export const MEMBER_STATUSES = ['invited', 'active', 'removed'] as const;
 
@@ -28,3 +28,24 @@ export const invitationSchema = z.object({
   role: z.enum(ROLES, 'Choose a role.'),
 });
 export type Invitation = z.infer<typeof invitationSchema>;
+
+export const memberChangesSchema = invitationSchema.pick({ name: true, role: true }).partial();
+export type MemberChanges = z.infer<typeof memberChangesSchema>;
+
+/** Anyone may change their own name. Everything else is for admins. */
+export function canChangeMember(actor: Actor, member: Actor, changes: MemberChanges): boolean {
+  return can(actor, 'manageGroup') || (actor.id === member.id && changes.role === undefined);
+}
+
+export const LAST_ADMIN = 'A group needs an admin who has signed in. Make someone else an admin first.';
+
+/** An invited admin doesn't count: they may never sign in. */
+export function otherActiveAdmins(member: Actor, board: Member[]): Member[] {
+  return board.filter(
+    (other) => other.id !== member.id && other.status === 'active' && can(other, 'manageGroup'),
+  );
+}
+
+export function isLastAdmin(member: Actor, board: Member[]): boolean {
+  return otherActiveAdmins(member, board).length === 0;
+}

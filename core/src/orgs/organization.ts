@@ -37,6 +37,8 @@ export const newGroupSchema = z.object({
 });
 export type NewGroup = z.infer<typeof newGroupSchema>;
 
+export const groupNameSchema = newGroupSchema.pick({ name: true });
+
 /** A group that exists once its founder has entered the mailed code. */
 export type PendingGroup = Omit<NewGroup, 'email'>;
 

@@ -1,12 +1,11 @@
-import { ROLE_DESCRIPTIONS } from '@bunting/core';
+import { ROLE_DESCRIPTIONS, type Member } from '@bunting/core';
 import type { Caller } from '../auth/guard';
-import type { MemberRow } from '../db/schema';
 import type { EmailContent } from '../mail/content';
 
 export function invitationEmail(
   publicUrl: string,
   { member: inviter, org }: Caller,
-  invited: MemberRow,
+  invited: Member,
 ): EmailContent {
   const role = ROLE_DESCRIPTIONS[invited.role];
   return {

@@ -9,6 +9,10 @@ export function listMembers(db: Queries, orgId: string): Promise<Member[]> {
   return db.select().from(members).where(eq(members.orgId, orgId)).orderBy(members.name);
 }
 
+export async function isOnAnyBoard(db: Queries, email: string): Promise<boolean> {
+  return (await db.$count(members, and(eq(members.email, email), ne(members.status, 'removed')))) > 0;
+}
+
 /** Checks a member whom a body names in `field`, and keeps them from being removed until the commit. */
 export async function requireMember(
   tx: Queries,

@@ -1,25 +1,52 @@
-import { invitationSchema, memberSchema, organizationSchema } from '@bunting/core';
-import { orgParams, type Routes } from '../http/routes';
+import {
+  groupNameSchema,
+  invitationSchema,
+  memberChangesSchema,
+  memberSchema,
+  organizationSchema,
+  type Organization,
+} from '@bunting/core';
+import { eq } from 'drizzle-orm';
+import type { Caller } from '../auth/guard';
+import { organizations } from '../db/schema';
+import { orgItemParams, orgParams, type Routes } from '../http/routes';
 import { dayIn } from '../time/zones';
-import { inviteMember } from './invitations';
+import { changeMember } from './change-member';
+import { inviteMember, resendInvitation } from './invitations';
 import { listMembers } from './members';
 
 export const orgRoutes: Routes = async (app) => {
+  const present = ({ org, member }: Caller): Organization => ({
+    ...org,
+    today: dayIn(app.parts.clock.now(), org.timezone),
+    memberId: member.id,
+    role: member.role,
+  });
+
   app.get(
     '/orgs',
     {
       config: { access: 'signedIn' },
       schema: { summary: "List the caller's groups", response: { 200: organizationSchema.array() } },
     },
-    async ({ person }) =>
-      person.memberships
-        .map(({ org, member }) => ({
-          ...org,
-          today: dayIn(app.parts.clock.now(), org.timezone),
-          memberId: member.id,
-          role: member.role,
-        }))
-        .sort((a, b) => a.name.localeCompare(b.name)),
+    async ({ person }) => person.memberships.map(present).sort((a, b) => a.name.localeCompare(b.name)),
+  );
+
+  app.patch(
+    '/orgs/:orgId',
+    {
+      config: { access: 'manageGroup' },
+      schema: {
+        summary: 'Rename the group',
+        params: orgParams,
+        body: groupNameSchema,
+        response: { 200: organizationSchema },
+      },
+    },
+    async ({ caller: { org, member }, body }) => {
+      await app.parts.db.update(organizations).set(body).where(eq(organizations.id, org.id));
+      return present({ org: { ...org, ...body }, member });
+    },
   );
 
   app.get(
@@ -44,5 +71,32 @@ export const orgRoutes: Routes = async (app) => {
     },
     async ({ caller, body }, reply) =>
       reply.status(201).send(await app.transact((work) => inviteMember(work, caller, body))),
+  );
+
+  app.post(
+    '/orgs/:orgId/members/:itemId/resend',
+    {
+      config: { access: 'manageGroup' },
+      schema: { summary: 'Send an invitation again', params: orgItemParams },
+    },
+    async ({ caller, params }, reply) => {
+      await app.transact((work) => resendInvitation(work, caller, params.itemId));
+      return reply.status(204).send();
+    },
+  );
+
+  app.patch(
+    '/orgs/:orgId/members/:itemId',
+    {
+      config: { access: 'viewPlans' },
+      schema: {
+        summary:
+          "Change a member's name or role. Without being an admin, one can change only one's own name.",
+        params: orgItemParams,
+        body: memberChangesSchema,
+        response: { 200: memberSchema },
+      },
+    },
+    ({ caller, params, body }) => app.transact((work) => changeMember(work, caller, params.itemId, body)),
   );
 };
