@@ -1,2 +1,2 @@
-export const NOTIFICATION_TYPES = ['assigned', 'due', 'event_changed'] as const;
-export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
+export * from './notification';
+export * from './settings';

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { describeError } from '../http/describe-error';
-import type { Sweep, Transact } from '../parts';
+import type { Sweep, Transact, Work } from '../parts';
 
 export interface ScheduledSweep {
   run: Sweep;
@@ -13,6 +13,19 @@ interface Sweeper {
   /** Resolves when the sweeps under way have finished. */
   stop: () => Promise<void>;
   runAll: () => Promise<void>;
+}
+
+/** Gives each record that is found a transaction of its own, so that one's failure costs the others nothing. */
+export async function sweepEach(
+  transact: Transact,
+  findIds: (work: Work) => Promise<Iterable<string>>,
+  handle: (work: Work, id: string) => Promise<void>,
+): Promise<void> {
+  const failures: unknown[] = [];
+  for (const id of await transact(findIds)) {
+    await transact((work) => handle(work, id)).catch((error: unknown) => failures.push(error));
+  }
+  if (failures.length > 0) throw new AggregateError(failures);
 }
 
 export function createSweeper(sweeps: ScheduledSweep[], transact: Transact, log: FastifyBaseLogger): Sweeper {

@@ -1,6 +1,6 @@
-import { MEMBER_STATUSES, ROLES } from '@bunting/core';
+import { EVERY_NOTIFICATION_ON, MEMBER_STATUSES, ROLES, type NotificationSettings } from '@bunting/core';
 import { sql } from 'drizzle-orm';
-import { check, index, pgEnum, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { check, index, jsonb, pgEnum, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, primaryId } from './columns';
 
 export const organizations = pgTable('organizations', {
@@ -27,6 +27,7 @@ export const members = pgTable(
     role: memberRole().notNull(),
     status: memberStatus().notNull().default('invited'),
     pushToken: text(),
+    notificationSettings: jsonb().$type<NotificationSettings>().notNull().default(EVERY_NOTIFICATION_ON),
   },
   (member) => [
     unique('members_org_email').on(member.orgId, member.email),

@@ -1,6 +1,6 @@
 import { TASK_STATUSES } from '@bunting/core';
 import { sql } from 'drizzle-orm';
-import { check, date, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { check, date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, insertionOrder, instant, mayPointAt, primaryId, textOrEmpty } from './columns';
 import { events } from './events';
 import { members } from './orgs';
@@ -33,11 +33,15 @@ export const tasks = pgTable(
     status: taskStatus().notNull().default('todo'),
     doneAt: instant(),
     doneBy: mayPointAt(() => members.id),
+    /** The due date and the assignee of the last "Due today" notice. */
+    dueNoticeOn: date(),
+    dueNoticeTo: uuid(),
   },
   (task) => [
     index('tasks_event').on(task.eventId),
     index('tasks_area').on(task.areaId),
     index('tasks_assignee').on(task.assigneeId),
+    index('tasks_due').on(task.dueDate),
     check('tasks_done_has_time', sql`(${task.status} = 'done') = (${task.doneAt} is not null)`),
   ],
 );

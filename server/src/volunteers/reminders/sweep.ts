@@ -6,6 +6,7 @@ import { events, organizations, signups, spots } from '../../db/schema';
 import { lockEvent } from '../../events/lock-event';
 import { queueEmails } from '../../mail/outbox';
 import type { Sweep, Work } from '../../parts';
+import { sweepEach } from '../../time/sweeper';
 import { dayIn } from '../../time/zones';
 import { reminderEmail } from '../emails/reminder';
 import { confirmedShifts, isConfirmed, type Shift } from '../shifts';
@@ -60,11 +61,5 @@ async function remindVolunteers(work: Work, eventId: string): Promise<void> {
     where signups.id = named.id`);
 }
 
-export const queueDueReminders: Sweep = async (transact) => {
-  const failures: unknown[] = [];
-  for (const eventId of await transact(eventsWithRemindersDue)) {
-    // One event's failure must not cost the others their reminders.
-    await transact((work) => remindVolunteers(work, eventId)).catch((error: unknown) => failures.push(error));
-  }
-  if (failures.length > 0) throw new AggregateError(failures);
-};
+export const queueDueReminders: Sweep = (transact) =>
+  sweepEach(transact, eventsWithRemindersDue, remindVolunteers);
