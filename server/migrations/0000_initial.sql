@@ -149,7 +149,9 @@ CREATE TABLE "notifications" (
 	"title" text NOT NULL,
 	"body" text NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"read" boolean DEFAULT false NOT NULL
+	"read" boolean DEFAULT false NOT NULL,
+	"delivered_at" timestamp with time zone,
+	"email_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "members" (
@@ -161,6 +163,7 @@ CREATE TABLE "members" (
 	"role" "member_role" NOT NULL,
 	"status" "member_status" DEFAULT 'invited' NOT NULL,
 	"push_token" text,
+	"notification_settings" jsonb DEFAULT '{"assigned":true,"due":true,"eventChanged":true,"email":true}'::jsonb NOT NULL,
 	CONSTRAINT "members_org_email" UNIQUE("org_id","email"),
 	CONSTRAINT "members_email_lowercase" CHECK ("members"."email" = lower("members"."email"))
 );
@@ -193,6 +196,8 @@ CREATE TABLE "tasks" (
 	"status" "task_status" DEFAULT 'todo' NOT NULL,
 	"done_at" timestamp with time zone,
 	"done_by" uuid,
+	"due_notice_on" date,
+	"due_notice_to" uuid,
 	CONSTRAINT "tasks_done_has_time" CHECK (("tasks"."status" = 'done') = ("tasks"."done_at" is not null))
 );
 --> statement-breakpoint
@@ -286,12 +291,15 @@ CREATE INDEX "shopping_items_event" ON "shopping_items" USING btree ("event_id")
 CREATE INDEX "shopping_items_buyer" ON "shopping_items" USING btree ("buyer_id");--> statement-breakpoint
 CREATE INDEX "notifications_member" ON "notifications" USING btree ("member_id","position");--> statement-breakpoint
 CREATE INDEX "notifications_event" ON "notifications" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "notifications_waiting" ON "notifications" USING btree ("member_id") WHERE "notifications"."delivered_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_to_email" ON "notifications" USING btree ("email_at") WHERE "notifications"."email_at" is not null;--> statement-breakpoint
 CREATE INDEX "members_email" ON "members" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "areas_event" ON "areas" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "areas_lead" ON "areas" USING btree ("lead_id");--> statement-breakpoint
 CREATE INDEX "tasks_event" ON "tasks" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "tasks_area" ON "tasks" USING btree ("area_id");--> statement-breakpoint
 CREATE INDEX "tasks_assignee" ON "tasks" USING btree ("assignee_id");--> statement-breakpoint
+CREATE INDEX "tasks_due" ON "tasks" USING btree ("due_date");--> statement-breakpoint
 CREATE INDEX "quota_uses_key" ON "quota_uses" USING btree ("key","used_at");--> statement-breakpoint
 CREATE INDEX "quota_uses_age" ON "quota_uses" USING btree ("used_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "signups_once_per_spot" ON "signups" USING btree ("spot_id","email") WHERE "signups"."status" = 'confirmed';--> statement-breakpoint
