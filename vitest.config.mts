@@ -6,5 +6,8 @@ export default defineConfig({
     setupFiles: ['test/support/seed-properties.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 60_000 } },
+    // Each worker's servers hold connections, and PostgreSQL allows 100 unless told otherwise.
+    maxWorkers: 2,
   },
 });

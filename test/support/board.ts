@@ -66,6 +66,8 @@ export async function createBoard(
       async signUp(email, spots, details?) {
         const { status, body, text } = await trySignUp(email, spots, details);
         if (status !== 201) throw new Error(`The signup was refused: ${text}`);
+        // Or a test that moves the clock next could let the confirmation expire.
+        await bunting.deliverMail?.();
         return { ...body.signups[0], token: body.manageUrl.split('/').pop() };
       },
     };

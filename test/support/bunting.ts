@@ -67,6 +67,13 @@ export async function startBunting(parts = {}) {
       await server.deliverMail();
       return inbox.to(address);
     },
+    /** Lets the inbox accept mail again, and the longest wait between two tries pass. */
+    async endMailOutage() {
+      await server.deliverMail();
+      inbox.comeBack();
+      clock.addSeconds(300);
+      await server.deliverMail();
+    },
     async stop() {
       const closed = server.app.close();
       server.app.server.closeAllConnections();

@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -9,7 +11,8 @@ function smtpError(answer) {
 /** A real SMTP listener. Set `answers.connect`, `.login`, `.data` or `.recipient[address]` to an SMTP reply to refuse with. */
 export async function startInbox() {
   const emails = [];
-  const answers = { connect: undefined, login: undefined, data: undefined, recipient: {} };
+  const accepting = () => ({ connect: undefined, login: undefined, data: undefined, recipient: {} });
+  const answers = accepting();
   const answer = (reply, done, result?) => (reply ? done(smtpError(reply)) : done(null, result));
 
   const server = new SMTPServer({
@@ -40,7 +43,12 @@ export async function startInbox() {
     answers,
     to: (address) => emails.filter(({ recipients }) => recipients.includes(address)),
     goDown: () => (answers.connect = '421 Service not available'),
-    comeBack: () => (answers.connect = undefined),
+    comeBack: () => Object.assign(answers, accepting()),
+    /** Ends the connections that are open, so that the next email has to log in again. */
+    async hangUp() {
+      for (const connection of server.connections) connection.close();
+      while (await promisify(server.server.getConnections).call(server.server)) await sleep(5);
+    },
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
 }

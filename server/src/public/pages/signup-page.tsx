@@ -1,5 +1,5 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
-import { formatDay, formatTimeSpan, joinDetails, type Language } from '@bunting/core';
+import { dayOf, formatDay, formatTimeSpan, joinDetails, type Language } from '@bunting/core';
 import type { VNode } from 'preact';
 import { zoneName } from '../../time/zones';
 import { catalogs, type Catalog } from '../../volunteers/words/catalogs';
@@ -8,6 +8,7 @@ import type { PublicEvent } from '../schemas';
 import { otherLanguages, Page } from './page';
 import { Field, Icon, Notice, RefusalNotice } from './parts';
 import { SignupForm } from './signup-form';
+import { SpotPicker } from './spot-picker';
 
 /** What came of the visitor's last submit. */
 export interface SignupOutcome extends Setback {
@@ -155,6 +156,14 @@ export function signupPage(props: SignupPageProps): VNode {
           language={language}
           draft={draft}
           faults={outcome?.lookup ? undefined : outcome?.faults}
+        />
+      )}
+      {!showsForm && event.state === 'full' && (
+        <SpotPicker
+          field="spotIds"
+          spots={event.spots}
+          knownDay={dayOf(event.startsLocal)}
+          language={language}
         />
       )}
       {event.state !== 'empty' && event.state !== 'over' && <LookupForm {...props} />}

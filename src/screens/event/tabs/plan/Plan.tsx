@@ -141,7 +141,7 @@ export function Plan({
           event={event}
           areas={areas}
           tasks={sections.flatMap(({ shown }) => shown).filter(({ id }) => selection.ids.has(id))}
-          onChanged={selection.clear}
+
           onDone={putToolAway}
         />
       )}

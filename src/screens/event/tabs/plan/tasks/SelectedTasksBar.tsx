@@ -15,14 +15,12 @@ interface SelectedTasksProps {
   event: PlannedEvent;
   areas: Area[];
   tasks: Task[];
-  onChanged: () => void;
 }
 
 function ChangeSheet({
   event,
   areas,
   tasks,
-  onChanged,
   field,
   onClose,
 }: SelectedTasksProps & { field: Changeable; onClose: () => void }): ReactNode {
@@ -35,7 +33,6 @@ function ChangeSheet({
     async save(changes) {
       await changeTasks({ ids: tasks.map(({ id }) => id), changes });
       onClose();
-      onChanged();
       showToast(`Changed ${counted}.`);
     },
   });
