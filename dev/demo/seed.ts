@@ -6,6 +6,8 @@ import { inviteMember } from '../../server/src/orgs/invitations';
 import type { Work } from '../../server/src/parts';
 import { foundGroup } from '../../server/src/workflows/getting-in/sign-in';
 import { seedComingsAndGoings } from './board';
+import { seedBoardShifts } from './board-shifts';
+import { seedCalendarAndDirectory } from './calendar-and-directory';
 import { seedCarnival } from './carnival';
 import { Demo, DEMO_ZONE } from './demo';
 import { seedBookFair, seedLastYearsFunRun } from './other-events';
@@ -35,9 +37,11 @@ export async function seedDemoOnce(work: Work): Promise<void> {
 
   const demo = new Demo(work, { priya, jordan, alex });
   await seedComingsAndGoings(demo);
+  await seedCalendarAndDirectory(demo);
   await seedLastYearsFunRun(demo);
   await seedBookFair(demo);
-  await seedCarnival(demo);
+  const carnivalId = await seedCarnival(demo);
+  await seedBoardShifts(demo, carnivalId);
 
   // The demo's past counts as delivered, so the inbox starts empty.
   await tx

@@ -1,5 +1,17 @@
 @page {
   margin: 15mm;
+  @bottom-right {
+    content: counter(page) ' of ' counter(pages);
+    font:
+      8.5pt system-ui,
+      sans-serif;
+    color: var(--inkSoft);
+  }
+}
+@page poster {
+  @bottom-right {
+    content: '';
+  }
 }
 body {
   margin: 0;
@@ -11,8 +23,8 @@ body {
 }
 h1,
 h2,
-h3,
-p {
+p,
+dd {
   margin: 0;
 }
 h1 {
@@ -24,13 +36,10 @@ h2 {
   font-size: 1.35em;
   color: var(--actionInk);
 }
-h3 {
-  margin-top: 1em;
-  font-size: 1.1em;
-}
 h2,
-h3,
-thead {
+thead,
+.figures {
+  break-inside: avoid;
   break-after: avoid;
 }
 .flags {
@@ -40,6 +49,50 @@ thead {
 .soft {
   color: var(--inkSoft);
   font-weight: normal;
+}
+h2 .soft,
+th .soft {
+  margin-left: 0.4em;
+  font-size: 10pt;
+}
+.intro,
+.none {
+  margin-top: 0.6em;
+}
+.none,
+.note,
+dt {
+  color: var(--inkSoft);
+}
+.note,
+.flag,
+dt {
+  font-size: 0.85em;
+}
+.flag {
+  margin-left: 0.3em;
+  white-space: nowrap;
+}
+.danger {
+  color: var(--dangerInk);
+}
+.caution {
+  color: var(--cautionInk);
+}
+.figures {
+  display: flex;
+  gap: 0.6em;
+  margin: 0.6em 0 0;
+}
+.figures div {
+  flex: 1;
+  padding: 0.5em 0.8em;
+  border: 1px solid var(--line);
+  border-radius: 8px;
+}
+.figures dd {
+  font-size: 1.15em;
+  font-weight: bold;
 }
 .typed {
   white-space: pre-line;
@@ -55,7 +108,7 @@ tr {
 }
 th,
 td {
-  padding: 0.45em 0.6em 0.45em 0;
+  padding: 0.35em 0.6em 0.35em 0;
   border-bottom: 1px solid var(--line);
   text-align: left;
   vertical-align: top;
@@ -70,10 +123,28 @@ th[scope='colgroup'] {
   border: 0;
   font-size: 1.1em;
 }
-col.narrow {
+col.box {
   width: 3.2em;
 }
-.box {
+col.short {
+  width: 9em;
+}
+col.name {
+  width: 11.5em;
+}
+col.amount {
+  width: 7.8em;
+}
+th.amount,
+td.amount {
+  padding-right: 0;
+  font-variant-numeric: tabular-nums;
+  text-align: right;
+}
+.handwritten td {
+  padding-block: 0.6em;
+}
+.tick {
   display: inline-block;
   width: 1em;
   height: 1em;

@@ -24,6 +24,7 @@ import { rosterRoutes } from './volunteers/roster/routes';
 import { spotRoutes } from './volunteers/spots/routes';
 import { eventRoutes } from './workflows/events/routes';
 import { eventLifecycleRoutes } from './workflows/events/lifecycle-routes';
+import { exportRoutes } from './workflows/export/routes';
 import { gettingInRoutes } from './workflows/getting-in/routes';
 import { membershipRoutes } from './workflows/membership/routes';
 
@@ -35,6 +36,7 @@ export const routes: Routes[] = [
   membershipRoutes,
   eventRoutes,
   eventLifecycleRoutes,
+  exportRoutes,
   areaRoutes,
   taskRoutes,
   spotRoutes,

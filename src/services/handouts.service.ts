@@ -8,8 +8,12 @@ export function useQrCode({ id, signupSlug }: PlannedEvent): UseQueryResult<QrCo
   return useResource(`/events/${id}/qr-code?for=${signupSlug}`);
 }
 
-export function fetchPrintout(eventId: string, name: 'flyer' | 'sign-in-sheet'): Promise<string> {
+export function fetchPrintout(eventId: string, name: 'plan' | 'flyer' | 'sign-in-sheet'): Promise<string> {
   return api.get(`/events/${eventId}/${name}`);
+}
+
+export function fetchCalendarFile(eventId: string): Promise<string> {
+  return api.get(`/events/${eventId}/event.ics`);
 }
 
 /** As bytes, since reading it as text would drop the mark that Excel needs. */

@@ -2,6 +2,7 @@ import type { NewTask, Task, TaskChanges } from '@bunting/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useBoard } from '../contexts/BoardContext';
 import { api } from './client';
+import { showInMyStuff } from './my-stuff.service';
 import {
   useChange,
   useListChanges,
@@ -49,8 +50,10 @@ export function useSetTaskStatus(): Change<{ task: Task; status: Task['status'] 
   return useChange(({ task, status }) => api.patch(`${tasksPath(task.eventId)}/${task.id}`, { status }), {
     line: 'tasks',
     showAtOnce({ task, status }, edit) {
-      const show = (shown: Task): void =>
+      function show(shown: Task): void {
         edit<Task[]>(tasksPath(task.eventId), (tasks) => withItem(tasks, shown));
+        showInMyStuff(shown, org, edit);
+      }
       show({ ...task, status, doneBy: me.id, doneLocal: org.today });
       return () => show(task);
     },

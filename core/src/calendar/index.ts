@@ -1,1 +1,3 @@
-export const CALENDAR_ITEM_KINDS = ['board_meeting', 'school_date', 'deadline'] as const;
+export * from './agenda';
+export * from './calendar-item';
+export * from './month';

@@ -1,1 +1,1 @@
-export const CONTACT_KINDS = ['vendor', 'donor'] as const;
+export * from './contact';

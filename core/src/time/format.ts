@@ -10,6 +10,7 @@ const DAY_STYLES = {
   year: { en: 'yyyy', es: 'yyyy' },
   dayOfMonth: { en: 'd', es: 'd' },
   month: { en: 'MMM', es: 'MMM' },
+  monthWithYear: { en: 'MMMM yyyy', es: "MMMM 'de' yyyy" },
   shortWeekday: { en: 'EEE', es: 'EEE' },
   brief: { en: 'MMM d', es: 'd MMM' },
   briefWithYear: { en: 'MMM d, yyyy', es: 'd MMM yyyy' },

@@ -8,9 +8,11 @@ export const printing: Printing = {
     document.getElementById(FRAME_ID)?.remove();
     const frame = Object.assign(document.createElement('iframe'), {
       id: FRAME_ID,
-      hidden: true,
+      inert: true,
       srcdoc: html,
     });
+    // Not hidden, since some browsers print a frame without a layout as a blank page.
+    frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
     frame.sandbox.add('allow-same-origin', 'allow-modals');
     await new Promise((resolve) => {
       frame.addEventListener('load', resolve);

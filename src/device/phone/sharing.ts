@@ -4,14 +4,14 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from '../types';
 
-const NAME_LENGTH = 80;
+// A name may take 255 bytes, and a character up to four.
+const STEM_LENGTH = 60;
 
 /** A file's name is its owner's text, and must not steer where the file goes. */
 function asFileName(name: string): string {
-  return name
-    .replace(/[/\\:*?"<>|%#[\]^]/g, '-')
-    .replace(/^\.+/, '')
-    .slice(-NAME_LENGTH);
+  const plain = name.replace(/^\.|[/\\:*?"<>|%#[\]^]/g, '-');
+  const [stem = '', extension = ''] = plain.split(/(?=\.\w{1,5}$)/);
+  return [...stem].slice(0, STEM_LENGTH).join('') + extension;
 }
 
 export const sharing: Sharing = {

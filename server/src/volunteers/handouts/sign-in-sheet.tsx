@@ -6,58 +6,39 @@ import {
   joinDetails,
   placesLeft,
   scheduleOf,
-  type Job,
   type Spot,
 } from '@bunting/core';
-import type { VNode } from 'preact';
+import type { ComponentChildren, VNode } from 'preact';
+import { PrintedTable, TickBox, type Column } from '../../documents/printed-table';
 import { Printout } from '../../documents/printout';
 import type { HostedEvent } from '../../events/lock-event';
 import { whenAndWhere } from '../../events/when-and-where';
 import type { Shift } from '../shifts';
 
-const COLUMNS = ['Here', 'Time', 'Name', 'Phone', 'Comment'];
+const COLUMNS: Column[] = [
+  { heading: 'Here', holds: 'box' },
+  { heading: 'Time', holds: 'short' },
+  { heading: 'Name' },
+  { heading: 'Phone', holds: 'short' },
+  { heading: 'Comment' },
+];
 
-function Line({ spot, shift }: { spot: Spot; shift?: Shift }): VNode {
-  return (
-    <tr>
-      <td>
-        <span class="box" />
-      </td>
-      <td>{formatTimeSpan(spot)}</td>
-      <td>{shift && joinDetails(shift.name, shift.places > 1 && `${shift.places} people`)}</td>
-      <td>{shift?.phone}</td>
-      <td class="typed">{shift?.comment}</td>
-    </tr>
-  );
+function lineOf(spot: Spot, shift?: Shift): ComponentChildren[] {
+  return [
+    <TickBox />,
+    formatTimeSpan(spot),
+    shift && joinDetails(shift.name, shift.places > 1 && `${shift.places} people`),
+    shift?.phone,
+    <span class="typed">{shift?.comment}</span>,
+  ];
 }
 
 /** Each open place gets an empty line, for whoever steps in on the day. */
-function JobTable({ job, bySpot }: { job: Job<Spot>; bySpot: Map<string, Shift[]> }): VNode {
-  return (
-    <table>
-      <colgroup>
-        <col class="narrow" />
-      </colgroup>
-      <thead>
-        <tr>
-          <th scope="colgroup" colspan={COLUMNS.length}>
-            {job.title}
-          </th>
-        </tr>
-        <tr>
-          {COLUMNS.map((column) => (
-            <th scope="col">{column}</th>
-          ))}
-        </tr>
-      </thead>
-      <tbody>
-        {job.shifts.map((spot) => [
-          bySpot.get(spot.id)?.map((shift) => <Line spot={spot} shift={shift} />),
-          Array.from({ length: placesLeft(spot) }, () => <Line spot={spot} />),
-        ])}
-      </tbody>
-    </table>
-  );
+function linesOf(spot: Spot, shifts: Shift[] = []): ComponentChildren[][] {
+  return [
+    ...shifts.map((shift) => lineOf(spot, shift)),
+    ...Array.from({ length: placesLeft(spot) }, () => lineOf(spot)),
+  ];
 }
 
 export function signInSheet(event: HostedEvent, spots: Spot[], shifts: Shift[]): VNode {
@@ -68,11 +49,16 @@ export function signInSheet(event: HostedEvent, spots: Spot[], shifts: Shift[]):
       title={event.title}
       details={whenAndWhere(event)}
     >
+      {spots.length === 0 && <p class="none">No volunteer spots yet.</p>}
       {scheduleOf(spots).map(({ day, jobs }) => (
-        <section>
+        <section class="handwritten">
           <h2>{formatDay(day, 'long')}</h2>
           {jobs.map((job) => (
-            <JobTable job={job} bySpot={bySpot} />
+            <PrintedTable
+              title={job.title}
+              columns={COLUMNS}
+              rows={job.shifts.flatMap((spot) => linesOf(spot, bySpot.get(spot.id)))}
+            />
           ))}
         </section>
       ))}

@@ -12,6 +12,7 @@ import { previewDeletion, useDeleteEvent } from '../../../services/events.servic
 import { EditEventSheet } from '../../events/components/EditEventSheet';
 import { confirmDeletion } from '../../events/components/event-questions';
 import { RepeatSheet } from '../../events/components/RepeatSheet';
+import { useExportItems } from './use-export-items';
 
 interface EventMenuProps {
   event: PlannedEvent;
@@ -24,6 +25,7 @@ export function EventMenu({ event, isOpen, onClose }: EventMenuProps): ReactNode
   const navigation = useNavigation();
   const openEvent = useOpenEvent();
   const deleteEvent = useDeleteEvent(event);
+  const exportItems = useExportItems(event);
   const [sheet, setSheet] = useState<'edit' | 'repeat'>();
   const { sourceEventId } = event;
 
@@ -49,6 +51,7 @@ export function EventMenu({ event, isOpen, onClose }: EventMenuProps): ReactNode
           icon: History,
           onPress: () => openEvent(sourceEventId),
         },
+        ...exportItems,
         canEdit && { label: 'Delete event', icon: Trash, destroys: true, onPress: askAndDelete },
       ]}
     >

@@ -1,4 +1,4 @@
-import { canChangeTask, isOverdue, type Task } from '@bunting/core';
+import { canChangeTask, isOverdue, joinDetails, type Task } from '@bunting/core';
 import { memo, type ReactNode } from 'react';
 import { Avatar, Checkbox, ListRow, SwipeToAct, Tag } from '../../../../../components';
 import { useBoard } from '../../../../../contexts/BoardContext';
@@ -9,6 +9,8 @@ import type { CompleteTask } from './use-complete-task';
 
 interface TaskRowProps {
   task: Task;
+  /** For a list of one's own tasks, which names each one's event in place of its assignee. */
+  eventTitle?: string;
   people: People;
   now: number;
   onOpen: (taskId: string) => void;
@@ -20,6 +22,7 @@ interface TaskRowProps {
 
 export const TaskRow = memo(function TaskRow({
   task,
+  eventTitle,
   people,
   now,
   onOpen,
@@ -32,11 +35,11 @@ export const TaskRow = memo(function TaskRow({
   const isLate = isOverdue(task, now);
   const look = {
     title: task.title,
-    detail: taskDetail(task, org.today, people),
+    detail: joinDetails(taskDetail(task, org.today, people), eventTitle),
     done: isDone,
     stripe: isLate ? ('danger' as const) : undefined,
     tags: isLate && <Tag tone="danger" label="Overdue" />,
-    trailing: <Avatar name={people.find(task.assigneeId)?.name} />,
+    trailing: eventTitle === undefined && <Avatar name={people.find(task.assigneeId)?.name} />,
   };
 
   if (onSelect) {

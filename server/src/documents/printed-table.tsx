@@ -1,0 +1,55 @@
+/** @jsxRuntime automatic @jsxImportSource preact */
+import type { ComponentChildren, VNode } from 'preact';
+
+export interface Column {
+  heading: string;
+  /** Decides its width and alignment. Columns without one share what is left. */
+  holds?: 'box' | 'short' | 'name' | 'amount';
+}
+
+interface PrintedTableProps {
+  /** Stands in the table's head, which is printed again on each page that the table reaches. */
+  title: string;
+  aside?: string;
+  columns: Column[];
+  rows: ComponentChildren[][];
+}
+
+export function PrintedTable({ title, aside, columns, rows }: PrintedTableProps): VNode {
+  return (
+    <table>
+      <colgroup>
+        {columns.map(({ holds }) => (
+          <col class={holds} />
+        ))}
+      </colgroup>
+      <thead>
+        <tr>
+          <th scope="colgroup" colspan={columns.length}>
+            {title} {aside && <span class="soft">{aside}</span>}
+          </th>
+        </tr>
+        <tr>
+          {columns.map(({ heading, holds }) => (
+            <th scope="col" class={holds}>
+              {heading}
+            </th>
+          ))}
+        </tr>
+      </thead>
+      <tbody>
+        {rows.map((cells) => (
+          <tr>
+            {columns.map(({ holds }, column) => (
+              <td class={holds}>{cells[column]}</td>
+            ))}
+          </tr>
+        ))}
+      </tbody>
+    </table>
+  );
+}
+
+export function TickBox({ ticked }: { ticked?: boolean }): VNode {
+  return <span class="tick">{ticked && '✓'}</span>;
+}
