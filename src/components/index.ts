@@ -26,6 +26,7 @@ export * from './feedback/Loading';
 export * from './feedback/Notice';
 
 export * from './forms/ChoiceField';
+export { Field } from './forms/Field';
 export * from './forms/FormSheet';
 export * from './forms/Input';
 export * from './forms/MomentField';

@@ -26,7 +26,7 @@ const uploadKindField = z.enum(UPLOAD_KINDS, 'Choose contract, flyer, photo or r
 
 export const newNoteSchema = z.object({
   ...ownIdShape,
-  kind: z.literal('note', 'Send anything but a note as a multipart upload.').optional(),
+  kind: z.literal('note'),
   name: nameField,
   noteText: paragraphs(),
 });
@@ -35,6 +35,12 @@ export type NewNote = z.infer<typeof newNoteSchema>;
 /** The parts of an upload beside the file itself. */
 export const newUploadSchema = z.object({ ...ownIdShape, kind: uploadKindField, name: nameField });
 export type NewUpload = z.infer<typeof newUploadSchema>;
+
+export const newFileSchema = z.discriminatedUnion(
+  'kind',
+  [newNoteSchema, newUploadSchema],
+  'Choose note, contract, flyer, photo or receipt.',
+);
 
 export const fileChangesSchema = z
   .object({ name: nameField, kind: uploadKindField, noteText: paragraphs() })
@@ -52,6 +58,13 @@ export function formatSize(bytes: number): string {
 }
 
 export const FILE_TOO_LARGE = `This file is too large. A file can be at most ${formatSize(LIMITS.uploadBytes)}.`;
+
+export const NO_FILE_CHOSEN = 'Choose a photo or a PDF.';
+
+/** Cuts a name that nobody typed to the length that the server takes, and never through an emoji. */
+export function fitFileName(name: string): string {
+  return name.slice(0, LIMITS.characters.title).replace(/[\ud800-\udbff]$/, '');
+}
 
 const EXTENSIONS: Record<string, string> = {
   'application/pdf': 'pdf',

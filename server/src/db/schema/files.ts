@@ -26,3 +26,4 @@ export const files = pgTable(
     check('files_note_or_upload', sql`(${file.noteText} is null) <> (${file.storageKey} is null)`),
   ],
 );
+export type FileRow = typeof files.$inferSelect;

@@ -1,0 +1,67 @@
+// From a multipart request to a stored file with its record.
+import { randomUUID } from 'node:crypto';
+import { FILE_TOO_LARGE, LIMITS, NO_FILE_CHOSEN, type EventFile, type NewUpload } from '@bunting/core';
+import type { FastifyMultipartOptions, MultipartFields } from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
+import { invalidField, Refusal } from '../http/refusal';
+import { recordFile, type StoredContent } from './files';
+import { storageFailure } from './storage-failure';
+import { vetUpload } from './vet-upload';
+
+export const MULTIPART_OPTIONS: FastifyMultipartOptions = {
+  limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: LIMITS.bodyBytes },
+  throwFileSizeLimit: false,
+  // The name is only ever text, so it is kept whole.
+  preservePath: true,
+};
+
+// Uploads wait in temporary files, and only this many are in memory at once.
+const inTurn = pLimit(2);
+
+/** Spools the file to a temporary one, which goes with the response, and makes the other parts the body. */
+export async function readMultipart(request: FastifyRequest): Promise<void> {
+  if (!request.isMultipart()) return;
+  const { files, values } = await request.saveRequestFiles().catch((error: NodeJS.ErrnoException) => {
+    if (error.syscall) throw storageFailure(request, error);
+    throw new Refusal(400, 'bad_request', "We couldn't read this upload. Send one file, and its kind.");
+  });
+  const fields = Object.values(values as MultipartFields)
+    .flat()
+    .flatMap((part) => (part?.type === 'field' ? [[part.fieldname, part.value] as const] : []));
+  request.body = { name: files[0]?.filename, ...Object.fromEntries(fields) };
+}
+
+async function storeContent(request: FastifyRequest, path: string): Promise<StoredContent> {
+  const { mime, bytes } = await vetUpload(path);
+  const storageKey = randomUUID();
+  await request.server.parts.fileStore.write(storageKey, bytes).catch((error: unknown) => {
+    throw storageFailure(request, error);
+  });
+  return { storageKey, mime, sizeBytes: bytes.length };
+}
+
+export async function receiveUpload(
+  request: FastifyRequest,
+  eventId: string,
+  upload: NewUpload,
+): Promise<EventFile> {
+  const { caller, server } = request;
+  const [spooled] = request.savedRequestFiles ?? [];
+  if (!spooled) throw invalidField('file', NO_FILE_CHOSEN);
+  if (spooled.file.truncated) throw new Refusal(413, 'too_large', FILE_TOO_LARGE, { file: FILE_TOO_LARGE });
+
+  // The bytes are stored first, so that no record is ever without them.
+  const stored = await inTurn(() => storeContent(request, spooled.filepath));
+  let isRecorded = false;
+  try {
+    return await server.transact(async (work) => {
+      const file = await recordFile(work, caller, eventId, { ...upload, ...stored });
+      // A retry finds the first try's record, which has its own bytes.
+      isRecorded = file.storageKey === stored.storageKey;
+      return file;
+    });
+  } finally {
+    if (!isRecorded) await server.parts.fileStore.remove(stored.storageKey);
+  }
+}
