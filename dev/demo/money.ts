@@ -11,7 +11,13 @@ import type { Work } from '../../server/src/parts';
 import type { Demo, DemoBoard } from './demo';
 import { drawFlyer, drawReceipt, writePdf } from './papers';
 
-type DemoItem = [name: string, quantity: string, estCostCents: number, buyer?: keyof DemoBoard, paidCents?: number];
+type DemoItem = [
+  name: string,
+  quantity: string,
+  estCostCents: number,
+  buyer?: keyof DemoBoard,
+  paidCents?: number,
+];
 
 async function seedUpload(
   work: Work,
@@ -21,11 +27,18 @@ async function seedUpload(
 ): Promise<string> {
   const storageKey = randomUUID();
   await work.fileStore.write(storageKey, bytes);
-  return (await recordFile(work, caller, eventId, { kind, name, mime, storageKey, sizeBytes: bytes.length })).id;
+  return (await recordFile(work, caller, eventId, { kind, name, mime, storageKey, sizeBytes: bytes.length }))
+    .id;
 }
 
 /** What has been paid for gets its receipt too. */
-async function seedStore(work: Work, board: DemoBoard, eventId: string, store: string, items: DemoItem[]): Promise<void> {
+async function seedStore(
+  work: Work,
+  board: DemoBoard,
+  eventId: string,
+  store: string,
+  items: DemoItem[],
+): Promise<void> {
   for (const [name, quantity, estCostCents, buyer, actualCostCents] of items) {
     const caller = board[buyer ?? 'priya'];
     const item = await createShoppingItem(work, caller, eventId, {

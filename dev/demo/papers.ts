@@ -5,7 +5,10 @@ import type { Content } from '../../server/src/files/vet-upload';
 
 async function picture(background: string, drawing: string): Promise<Content> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="800" text-anchor="middle">${drawing}</svg>`;
-  return { mime: 'image/jpeg', bytes: await sharp(Buffer.from(svg)).flatten({ background }).jpeg().toBuffer() };
+  return {
+    mime: 'image/jpeg',
+    bytes: await sharp(Buffer.from(svg)).flatten({ background }).jpeg().toBuffer(),
+  };
 }
 
 export function drawReceipt(store: string, item: string, cents: number): Promise<Content> {

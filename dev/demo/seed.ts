@@ -10,6 +10,7 @@ import { seedBoardShifts } from './board-shifts';
 import { seedCalendarAndDirectory } from './calendar-and-directory';
 import { seedCarnival } from './carnival';
 import { Demo, DEMO_ZONE } from './demo';
+import { seedCarnivalMoney, seedFunRunMoney } from './money';
 import { seedBookFair, seedLastYearsFunRun } from './other-events';
 
 export const TEST_LOGINS = [
@@ -38,10 +39,12 @@ export async function seedDemoOnce(work: Work): Promise<void> {
   const demo = new Demo(work, { priya, jordan, alex });
   await seedComingsAndGoings(demo);
   await seedCalendarAndDirectory(demo);
-  await seedLastYearsFunRun(demo);
+  const funRunId = await seedLastYearsFunRun(demo);
+  await seedFunRunMoney(demo, funRunId);
   await seedBookFair(demo);
   const carnivalId = await seedCarnival(demo);
   await seedBoardShifts(demo, carnivalId);
+  await seedCarnivalMoney(demo, carnivalId);
 
   // The demo's past counts as delivered, so the inbox starts empty.
   await tx
