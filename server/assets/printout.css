@@ -44,7 +44,9 @@ thead,
 }
 .flags {
   display: block;
-  margin-bottom: 1em;
+  /* Whole flags only. */
+  width: round(down, 100%, 30px);
+  margin: 0 auto 1em;
 }
 .soft {
   color: var(--inkSoft);
@@ -129,7 +131,7 @@ col.box {
 col.short {
   width: 9em;
 }
-col.name {
+col.medium {
   width: 11.5em;
 }
 col.amount {
@@ -140,6 +142,9 @@ td.amount {
   padding-right: 0;
   font-variant-numeric: tabular-nums;
   text-align: right;
+}
+.handwritten table + table {
+  break-inside: avoid;
 }
 .handwritten td {
   padding-block: 0.6em;
@@ -155,9 +160,26 @@ td.amount {
   vertical-align: middle;
 }
 
+/* One sheet of Letter or A4. The QR code takes the room that the words leave. */
 .poster {
-  font-size: 17pt;
+  page: poster;
+  height: 240mm;
+  font-size: 20pt;
   text-align: center;
+  text-wrap: balance;
+}
+.poster.wordy {
+  font-size: 13pt;
+}
+.poster,
+.poster main {
+  display: flex;
+  flex-direction: column;
+}
+.poster main,
+.poster .qr {
+  position: relative;
+  flex: 1;
 }
 .poster h1 {
   margin: 0.15em 0;
@@ -166,8 +188,10 @@ td.amount {
   margin-top: 1em;
 }
 .poster .qr svg {
-  width: 95mm;
-  height: 95mm;
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
 }
 .poster .address {
   font-size: 12pt;

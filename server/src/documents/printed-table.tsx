@@ -4,7 +4,7 @@ import type { ComponentChildren, VNode } from 'preact';
 export interface Column {
   heading: string;
   /** Decides its width and alignment. Columns without one share what is left. */
-  holds?: 'box' | 'short' | 'name' | 'amount';
+  size?: 'box' | 'short' | 'medium' | 'amount';
 }
 
 interface PrintedTableProps {
@@ -19,8 +19,8 @@ export function PrintedTable({ title, aside, columns, rows }: PrintedTableProps)
   return (
     <table>
       <colgroup>
-        {columns.map(({ holds }) => (
-          <col class={holds} />
+        {columns.map(({ size }) => (
+          <col class={size} />
         ))}
       </colgroup>
       <thead>
@@ -30,8 +30,8 @@ export function PrintedTable({ title, aside, columns, rows }: PrintedTableProps)
           </th>
         </tr>
         <tr>
-          {columns.map(({ heading, holds }) => (
-            <th scope="col" class={holds}>
+          {columns.map(({ heading, size }) => (
+            <th scope="col" class={size}>
               {heading}
             </th>
           ))}
@@ -40,8 +40,8 @@ export function PrintedTable({ title, aside, columns, rows }: PrintedTableProps)
       <tbody>
         {rows.map((cells) => (
           <tr>
-            {columns.map(({ holds }, column) => (
-              <td class={holds}>{cells[column]}</td>
+            {columns.map(({ size }, column) => (
+              <td class={size}>{cells[column]}</td>
             ))}
           </tr>
         ))}

@@ -8,6 +8,9 @@ import { Flags, HTML_MIME, readStyleSheet, renderDocument } from './html';
 const STYLES = readStyleSheet('printout.css');
 const POLICY = contentPolicy({ 'style-src': hashSource(STYLES) });
 
+/** Past this many characters at its top, a poster is set in smaller type to stay on one page. */
+const WORDY = 160;
+
 interface PrintoutProps {
   caption: string;
   title: string;
@@ -18,6 +21,7 @@ interface PrintoutProps {
 }
 
 export function Printout({ caption, title, details, poster, children }: PrintoutProps): VNode {
+  const posterClass = (caption + title + details).length > WORDY ? 'poster wordy' : 'poster';
   return (
     <html lang="en">
       <head>
@@ -26,7 +30,7 @@ export function Printout({ caption, title, details, poster, children }: Printout
         <title>{title}</title>
         <style dangerouslySetInnerHTML={{ __html: STYLES }} />
       </head>
-      <body class={poster ? 'poster' : undefined}>
+      <body class={poster ? posterClass : undefined}>
         <header>
           <Flags />
           <p class="soft">{caption}</p>

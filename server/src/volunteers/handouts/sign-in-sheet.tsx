@@ -16,10 +16,10 @@ import { whenAndWhere } from '../../events/when-and-where';
 import type { Shift } from '../shifts';
 
 const COLUMNS: Column[] = [
-  { heading: 'Here', holds: 'box' },
-  { heading: 'Time', holds: 'short' },
+  { heading: 'Here', size: 'box' },
+  { heading: 'Time', size: 'medium' },
   { heading: 'Name' },
-  { heading: 'Phone', holds: 'short' },
+  { heading: 'Phone', size: 'short' },
   { heading: 'Comment' },
 ];
 

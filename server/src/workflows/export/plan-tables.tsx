@@ -32,10 +32,10 @@ export function taskTables({ areas, tasks, nameOf, now }: WholePlan): VNode[] {
         title={name}
         aside={lead && `${lead} leads`}
         columns={[
-          { heading: 'Done', holds: 'box' },
+          { heading: 'Done', size: 'box' },
           { heading: 'Task' },
-          { heading: 'Assigned to', holds: 'name' },
-          { heading: 'Due', holds: 'short' },
+          { heading: 'Assigned to', size: 'medium' },
+          { heading: 'Due', size: 'short' },
         ]}
         rows={rows ?? [[null, <span class="soft">No tasks in this area.</span>]]}
       />
@@ -52,9 +52,9 @@ export function spotTables({ spots, shifts }: WholePlan): VNode[] {
         title={job.title}
         aside={formatDay(day)}
         columns={[
-          { heading: 'Time', holds: 'name' },
+          { heading: 'Time', size: 'medium' },
           { heading: 'Volunteers' },
-          { heading: 'Filled', holds: 'name' },
+          { heading: 'Filled', size: 'medium' },
         ]}
         rows={job.shifts.map((spot) => [
           formatTimeSpan(spot),
@@ -78,11 +78,11 @@ export function shoppingTables({ event, items, nameOf }: WholePlan): VNode[] {
     <PrintedTable
       title={group.store}
       columns={[
-        { heading: 'Got', holds: 'box' },
+        { heading: 'Got', size: 'box' },
         { heading: 'Item' },
-        { heading: 'Buyer', holds: 'name' },
-        { heading: 'Estimate', holds: 'amount' },
-        { heading: 'Paid', holds: 'amount' },
+        { heading: 'Buyer', size: 'medium' },
+        { heading: 'Estimate', size: 'amount' },
+        { heading: 'Paid', size: 'amount' },
       ]}
       rows={group.items.map((item) => [
         <TickBox ticked={item.bought} />,
@@ -103,10 +103,10 @@ export function expenseTables({ event, expenses, nameOf }: WholePlan): VNode[] {
     <PrintedTable
       title="Expenses"
       columns={[
-        { heading: 'Date', holds: 'short' },
+        { heading: 'Date', size: 'short' },
         { heading: 'For' },
-        { heading: 'Paid by', holds: 'name' },
-        { heading: 'Amount', holds: 'amount' },
+        { heading: 'Paid by', size: 'medium' },
+        { heading: 'Amount', size: 'amount' },
       ]}
       rows={expenses.map((expense) => [
         formatDay(expense.spentOn, 'briefWithYear'),
