@@ -1,7 +1,6 @@
 // Months are written `2027-10`.
 import { z } from 'zod';
 import { dateField } from '../fields';
-import { LIMITS } from '../limits';
 import { plusDays } from '../time/wall-clock';
 
 const LONGEST_MONTH = 31;
@@ -30,7 +29,5 @@ export function daysOf(month: string): string[] {
 
 export const monthField = z
   .string()
-  .refine(
-    (month) => dateField.safeParse(firstDayOf(month)).success,
-    `Give a month like 2027-10, from ${LIMITS.years.first} to ${LIMITS.years.last}.`,
-  );
+  .refine((month) => dateField.safeParse(firstDayOf(month)).success)
+  .describe('A month, such as 2027-10');

@@ -12,7 +12,7 @@ interface DotProps {
 }
 
 const DOT_SIZE = 6;
-const DISC_SIZE = 30;
+const DISC_SIZE = 28;
 
 export function Dot({ color, size = DOT_SIZE }: DotProps): ReactNode {
   return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: color }} />;
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
+    gap: 1,
     height: sizes.touch,
     borderRadius: corners.field,
   },

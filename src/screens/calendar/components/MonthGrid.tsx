@@ -15,7 +15,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
-import { Card, IconButton, Row, Text } from '../../../components';
+import { Card, Divider, IconButton, Row, Text } from '../../../components';
 import { colors, sizes, space, tones } from '../../../theme';
 import { DayCell, Dot } from './DayCell';
 import { KINDS } from './kinds';
@@ -116,6 +116,7 @@ export function MonthGrid({ today, chosenDay, agenda, onChoose }: MonthGridProps
         theme={THEME}
         style={styles.grid}
       />
+      <Divider />
       <Legend />
     </Card>
   );
@@ -135,5 +136,5 @@ const styles = StyleSheet.create({
   title: { paddingHorizontal: space.xs },
   weekdays: { flexDirection: 'row', paddingBottom: space.xs },
   grid: { paddingLeft: 0, paddingRight: 0 },
-  legend: { justifyContent: 'center', paddingHorizontal: space.lg },
+  legend: { justifyContent: 'center', paddingTop: space.xs, paddingHorizontal: space.xl },
 });
