@@ -5,6 +5,9 @@ import { startBunting } from './bunting';
 
 export { expect };
 
+// Calls that are made to fail, and Playwright's own clock script, which the print frame won't run.
+const CAUSED_BY_TESTS = /^(Failed to load resource|Blocked script execution in 'about:srcdoc')/;
+
 /** Like the server tests' fixtures, with Chromium. A script error or a console error in any page fails the test. */
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
@@ -20,9 +23,7 @@ export const test = base.extend({
     const errors = [];
     context.on('weberror', (error) => errors.push(error.error().message));
     context.on('console', (message) => {
-      // Chromium logs every refused or failed call, and tests cause those on purpose.
-      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
-        errors.push(message.text());
+      if (message.type() === 'error' && !CAUSED_BY_TESTS.test(message.text())) errors.push(message.text());
     });
     await provide(context);
     expect(errors).toEqual([]);
