@@ -93,7 +93,12 @@ export const signupRoutes: Routes = async (app) => {
     {
       config: { access: 'anyone' },
       attachValidation: true,
-      schema: { summary: "Email an address's signups to it", params: slugParams, body: addressSchema },
+      schema: {
+        summary: "Email an address's signups to it",
+        params: slugParams,
+        // Loose, since the form carries the visitor's draft along.
+        body: addressSchema.loose(),
+      },
     },
     async (request, reply) => {
       const { params, body } = request;
@@ -108,7 +113,7 @@ export const signupRoutes: Routes = async (app) => {
         });
       }
       return wantsJson(request)
-        ? reply.status(202).send(body)
+        ? reply.status(202).send({ email: body.email })
         : showAgain(request, reply, params.slug, { status: 200, lookup: 'sent' });
     },
   );
