@@ -217,7 +217,7 @@ footer {
   gap: 0 12px;
 }
 .pair > * {
-  flex: 1 1 140px;
+  flex: 1 1 11em;
 }
 .field label {
   display: block;

@@ -21,7 +21,7 @@ const DAY_STYLES = {
 } satisfies Record<string, Record<Language, string>>;
 
 const LOCALES = { en: enUS, es };
-const HALVES = { en: { am: 'AM', pm: 'PM' }, es: { am: 'a. m.', pm: 'p. m.' } };
+const HALVES = { en: { am: 'AM', pm: 'PM' }, es: { am: 'a.\u00a0m.', pm: 'p.\u00a0m.' } };
 
 /** Takes a day, or the day of a wall-clock time. */
 export function formatDay(
