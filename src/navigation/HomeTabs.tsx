@@ -1,9 +1,14 @@
-import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Menu from 'lucide-react-native/icons/menu';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type Glyph } from '../components';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
@@ -32,6 +37,11 @@ export function HomeTabs(): ReactNode {
       // The tab bar already keeps these screens clear of the home bar.
       screenLayout={({ children }) => (
         <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>
+      )}
+      tabBar={(props) => (
+        <View role="navigation">
+          <BottomTabBar {...props} />
+        </View>
       )}
       screenOptions={{
         headerShown: false,
