@@ -1,5 +1,6 @@
 /** @jsxRuntime automatic @jsxImportSource preact */
 // The one layout of everything that is printed or saved as a PDF.
+import { joinDetails } from '@bunting/core';
 import type { FastifyReply } from 'fastify';
 import type { ComponentChildren, VNode } from 'preact';
 import { contentPolicy, hashSource } from '../http/security-headers';
@@ -14,14 +15,14 @@ const WORDY = 160;
 interface PrintoutProps {
   caption: string;
   title: string;
-  details: string;
+  details: string[];
   /** Large and centred, for a wall. */
   poster?: boolean;
   children: ComponentChildren;
 }
 
 export function Printout({ caption, title, details, poster, children }: PrintoutProps): VNode {
-  const posterClass = (caption + title + details).length > WORDY ? 'poster wordy' : 'poster';
+  const posterClass = [caption, title, ...details].join('').length > WORDY ? 'poster wordy' : 'poster';
   return (
     <html lang="en">
       <head>
@@ -35,7 +36,7 @@ export function Printout({ caption, title, details, poster, children }: Printout
           <Flags />
           <p class="soft">{caption}</p>
           <h1>{title}</h1>
-          <p>{details}</p>
+          {poster ? details.map((detail) => <p>{detail}</p>) : <p>{joinDetails(...details)}</p>}
         </header>
         <main>{children}</main>
       </body>
