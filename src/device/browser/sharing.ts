@@ -1,6 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { Sharing } from '../types';
 
+// A browser may first ask whether to download, and only then read the file.
+const DOWNLOAD_GRACE_MS = 60_000;
+
 export const sharing: Sharing = {
   async shareLink({ text, url }) {
     try {
@@ -21,6 +24,6 @@ export const sharing: Sharing = {
     link.href = URL.createObjectURL(new Blob([content], { type: mime }));
     link.download = name;
     link.click();
-    URL.revokeObjectURL(link.href);
+    setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
   },
 };
