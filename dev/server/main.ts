@@ -12,7 +12,7 @@ import { seedDemoOnce, TEST_LOGINS } from '../demo/seed';
 import { chooseAddresses, LOOPBACK } from './addresses';
 import { printingCodes, startInbox } from './inbox';
 import { localPushGateway } from './local-push-gateway';
-import { startMetro } from './metro';
+import { startMetro, untilMetroAnswers } from './metro';
 import { createDatabaseIfMissing, namedDatabase, urlOfDatabase } from './postgres';
 
 try {
@@ -48,6 +48,16 @@ try {
   });
   await app.listen({ host: lan ? '0.0.0.0' : 'localhost', port: ports.api });
 
+  const metro = startMetro({ port: ports.metro, lan, apiUrl });
+  const shutdown = closeWithGrace({ logger: false }, async ({ err }) => {
+    if (err) console.error(err);
+    metro.kill();
+    await app.close();
+    await inbox.stop();
+  });
+  metro.on('exit', shutdown.close);
+  await untilMetroAnswers(ports.metro);
+
   console.log(`
 Bunting is running. The app's first load takes a minute while Metro builds it. Ctrl-C stops everything.
 
@@ -60,15 +70,6 @@ Test logins. Each one's code shows here and in the inbox.
 
 ${TEST_LOGINS.map(({ email, role }) => `  ${email.padEnd(22)}${role}`).join('\n')}
 `);
-
-  const metro = startMetro({ port: ports.metro, lan, apiUrl });
-  const shutdown = closeWithGrace({ logger: false }, async ({ err }) => {
-    if (err) console.error(err);
-    metro.kill();
-    await app.close();
-    await inbox.stop();
-  });
-  metro.on('exit', shutdown.close);
 } catch (error) {
   console.error(describeError(error).reason);
   process.exit(1);

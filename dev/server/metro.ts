@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 interface MetroOptions {
   port: number;
@@ -22,4 +23,13 @@ export function startMetro({ port, lan, apiUrl }: MetroOptions): ChildProcess {
       ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
     },
   });
+}
+
+export async function untilMetroAnswers(port: number): Promise<void> {
+  const answers = (): Promise<boolean> =>
+    fetch(`http://localhost:${port}/status`).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  while (!(await answers())) await sleep(200);
 }
