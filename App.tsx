@@ -4,7 +4,7 @@ import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashBoundary, Loading } from './src/components';
+import { CrashBoundary, hideToast, Loading } from './src/components';
 import { DeviceContext } from './src/contexts/DeviceContext';
 import type { Device } from './src/device/types';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -26,7 +26,14 @@ export function createApp({ device, apiUrl }: AppParts): ComponentType {
   return function App(): ReactNode {
     const [fontsLoaded, fontError] = useFonts(fontFiles);
     const isRestored = useSession((session) => session.isRestored);
+    const isSignedOut = useSession((session) => session.isRestored && session.token === null);
     useEffect(() => restoreSession(device.tokenStorage), []);
+    useEffect(() => {
+      if (!isSignedOut) return;
+      // These name tasks and events, which the next person must not see.
+      hideToast();
+      void device.notifications.dismissAll();
+    }, [isSignedOut]);
 
     return (
       <GestureHandlerRootView style={styles.app}>
@@ -34,7 +41,7 @@ export function createApp({ device, apiUrl }: AppParts): ComponentType {
           <CrashBoundary>
             <DeviceContext value={device}>
               {isRestored && (fontsLoaded || fontError) ? (
-                <ServerDataProvider>
+                <ServerDataProvider fallback={<Loading />}>
                   <RootNavigator />
                 </ServerDataProvider>
               ) : (

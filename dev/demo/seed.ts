@@ -2,6 +2,7 @@
 import { eq } from 'drizzle-orm';
 import { activateMemberships } from '../../server/src/auth/guard';
 import { organizations, outbox } from '../../server/src/db/schema';
+import { takeWaiting } from '../../server/src/notifications/notifications';
 import { inviteMember } from '../../server/src/orgs/invitations';
 import type { Work } from '../../server/src/parts';
 import { foundGroup } from '../../server/src/workflows/getting-in/sign-in';
@@ -47,6 +48,7 @@ export async function seedDemoOnce(work: Work): Promise<void> {
   await seedCarnivalMoney(demo, carnivalId);
 
   // The demo's past counts as delivered, so the inbox starts empty.
+  await takeWaiting(work);
   await tx
     .update(outbox)
     .set({ status: 'sent', settledAt: now, recipient: null, content: null })

@@ -13,6 +13,8 @@ import { NotificationsScreen } from '../screens/notifications/NotificationsScree
 import { RosterScreen } from '../screens/roster/RosterScreen';
 import { useSession } from '../stores/session.store';
 import { BoardGate } from './BoardGate';
+import { onBoardOfEvent } from './follow-board';
+import { heldLink, linksBeforeSignIn, releaseHeldLink } from './held-link';
 import { HomeTabs } from './HomeTabs';
 import { links } from './links';
 import { navigationTheme } from './theme';
@@ -27,7 +29,9 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer
       theme={navigationTheme}
-      linking={links}
+      {...(isSignedIn
+        ? { linking: links, initialState: heldLink(), onReady: releaseHeldLink }
+        : { linking: linksBeforeSignIn })}
       documentTitle={{
         formatter: (options, route) => [options?.title ?? route?.name, 'Bunting'].filter(Boolean).join(' · '),
       }}
@@ -38,8 +42,13 @@ export function RootNavigator(): ReactNode {
             {isSignedIn ? (
               <>
                 <Stack.Screen name="Home" component={HomeTabs} />
-                <Stack.Screen name="Event" component={EventScreen} getId={({ params }) => params.eventId} />
-                <Stack.Screen name="Roster" component={RosterScreen} />
+                <Stack.Screen
+                  name="Event"
+                  component={EventScreen}
+                  layout={onBoardOfEvent}
+                  getId={({ params }) => params.eventId}
+                />
+                <Stack.Screen name="Roster" component={RosterScreen} layout={onBoardOfEvent} />
                 <Stack.Screen name="Notifications" component={NotificationsScreen} />
                 <Stack.Screen
                   name="NotificationSettings"

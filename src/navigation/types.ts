@@ -24,7 +24,7 @@ export type StackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   Event: { eventId: string } & NavigatorScreenParams<EventTabParams>;
   Roster: { eventId: string };
-  Notifications: undefined;
+  Notifications: { orgId?: string } | undefined;
   NotificationSettings: undefined;
   Members: undefined;
   Directory: undefined;

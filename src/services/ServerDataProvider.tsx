@@ -1,33 +1,37 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useSession } from '../stores/session.store';
-import { isRefusal } from '../utils/api-error';
+import { followDevice } from './cache/follow-device';
+import { createQueryClient } from './cache/query-client';
+import { forgetStoredCache, keepCacheStored, restoreCache } from './cache/stored-cache';
 
 interface ServerDataProviderProps {
   children: ReactNode;
+  /** Shown while the device's copy of the data is being read. */
+  fallback: ReactNode;
 }
 
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      // Offline calls fail at once with their own message, and are not held back for later.
-      queries: {
-        networkMode: 'always',
-        refetchOnReconnect: true,
-        staleTime: 1000,
-        retry: (failures, error) => failures < 1 && !isRefusal(error),
-      },
-      mutations: { networkMode: 'always' },
-    },
-  });
-}
-
-function CacheOfOnePerson({ children }: ServerDataProviderProps): ReactNode {
+function CacheOfOnePerson({ children, fallback }: ServerDataProviderProps): ReactNode {
+  const owner = useSession(({ token, email }) => token && email);
   const [queryClient] = useState(createQueryClient);
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    if (!owner) void forgetStoredCache();
+    else if (!isRestored) void restoreCache(queryClient, owner).then(() => setIsRestored(true));
+    else return keepCacheStored(queryClient, owner);
+  }, [queryClient, owner, isRestored]);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      {owner && !isRestored ? fallback : children}
+    </QueryClientProvider>
+  );
 }
 
-export function ServerDataProvider({ children }: ServerDataProviderProps): ReactNode {
+/** Each sign-in gets a cache of its own, so whoever signs in next sees nothing of the last person's. */
+export function ServerDataProvider(props: ServerDataProviderProps): ReactNode {
   const token = useSession((session) => session.token);
-  return <CacheOfOnePerson key={token}>{children}</CacheOfOnePerson>;
+  useEffect(() => followDevice(), []);
+  return <CacheOfOnePerson key={token} {...props} />;
 }

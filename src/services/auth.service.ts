@@ -21,6 +21,12 @@ export async function signIn(entry: CodeEntry): Promise<void> {
   }));
 }
 
+/** Doesn't wait for the server, so it works offline too. A token that could not be revoked expires unused. */
+export function signOut(): void {
+  api.post('/auth/sign-out').catch(() => undefined);
+  useSession.setState({ token: null, email: null, chosenOrgId: null });
+}
+
 export function useGroupOptions(): UseQueryResult<GroupOptions> {
   const path = '/group-options';
   return useQuery({ queryKey: keyOf(path), queryFn: () => api.get<GroupOptions>(path), staleTime: Infinity });

@@ -1,8 +1,9 @@
 import { errorBodySchema } from '@bunting/core';
 import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { useConnection, watchForSlowness } from '../stores/connection.store';
 import { useSession } from '../stores/session.store';
-import { ApiError } from '../utils/api-error';
+import { ApiError, hasCode } from '../utils/api-error';
 
 export const CALL_TIMEOUT_MS = 15_000;
 
@@ -28,6 +29,8 @@ function toApiError(error: unknown): unknown {
 export async function call<Answer>(request: AxiosRequestConfig): Promise<Answer> {
   if (!onlineManager.isOnline()) throw new ApiError({ code: 'offline', message: "You're offline" });
   const { token } = useSession.getState();
+  const stopWatching = watchForSlowness();
+  let isUnanswered = false;
   try {
     const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
     return (await client.request<Answer>({ ...request, headers })).data;
@@ -35,7 +38,12 @@ export async function call<Answer>(request: AxiosRequestConfig): Promise<Answer>
     const tokenIsDead = isAxiosError(error) && error.response?.status === 401;
     // A late answer must not sign out whoever has signed in since.
     if (tokenIsDead && token === useSession.getState().token) useSession.setState({ token: null });
-    throw toApiError(error);
+    const failure = toApiError(error);
+    isUnanswered = hasCode(failure, 'timeout', 'unreachable');
+    throw failure;
+  } finally {
+    stopWatching();
+    useConnection.setState({ isUnanswered });
   }
 }
 

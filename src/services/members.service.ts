@@ -1,11 +1,22 @@
-import type { Member } from '@bunting/core';
+import type { Invitation, Member, MemberChanges } from '@bunting/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useBoard } from '../contexts/BoardContext';
-import { useResource } from './server-data';
+import { api } from './client';
+import { useListChanges, useResource, type ListChanges } from './server-data';
+
+const membersPath = (orgId: string): string => `/orgs/${orgId}/members`;
 
 export function useMembers(): UseQueryResult<Member[]> {
-  return useResource(`/orgs/${useBoard().org.id}/members`);
+  return useResource(membersPath(useBoard().org.id));
+}
+
+export function useMemberChanges(): ListChanges<Member, Invitation, MemberChanges> {
+  return useListChanges(membersPath(useBoard().org.id));
+}
+
+export function resendInvitation({ orgId, id }: Member): Promise<void> {
+  return api.post(`${membersPath(orgId)}/${id}/resend`);
 }
 
 export interface People {

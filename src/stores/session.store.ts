@@ -19,6 +19,10 @@ export const useSession = create<Session>(() => ({
   chosenOrgId: null,
 }));
 
+export function chooseBoard(orgId: string): void {
+  useSession.setState({ chosenOrgId: orgId });
+}
+
 async function readStored(tokenStorage: TokenStorage): Promise<Partial<Session>> {
   const [token, rest] = await Promise.all([tokenStorage.read(), AsyncStorage.getItem(STORAGE_KEY)]);
   // iOS keeps the keychain through a reinstall, which should not sign anyone in.

@@ -20,6 +20,10 @@ export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status !== undefined && error.status < 500;
 }
 
+export function hasCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof ApiError ? error.message : "That didn't work. Please try again.";
 }

@@ -40,8 +40,11 @@ export function setUpPhone() {
     render(<App />);
   }
 
+  const clientWith = (token) => create({ baseURL: apiUrl, headers: { Authorization: `Bearer ${token}` } });
+
   return {
     launch,
+    clientOf: async (role) => clientWith((await ask('signIn', role)).token),
     mailTo: (address) => ask('mailTo', address),
     /** Gives an API client of the same person. */
     async launchAs(role) {
@@ -49,7 +52,7 @@ export function setUpPhone() {
       await device.tokenStorage.write(token);
       await AsyncStorage.setItem('bunting.session', JSON.stringify({ email }));
       await launch();
-      return create({ baseURL: apiUrl, headers: { Authorization: `Bearer ${token}` } });
+      return clientWith(token);
     },
   };
 }
@@ -60,4 +63,17 @@ export async function tap(name, role = 'button') {
 
 export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** By its label, since its role differs between iOS and Android. */
+export async function openHomeTab(name) {
+  fireEvent.press(await screen.findByLabelText(name));
+}
+
+export async function signOut() {
+  await openHomeTab('More');
+  await tap('Sign out');
+  await screen.findByText('Sign out?');
+  await tap('Sign out');
+  await screen.findByText('Email me a code');
 }

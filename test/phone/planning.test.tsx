@@ -4,12 +4,6 @@ import * as SecureStore from 'expo-secure-store';
 import { Platform, Share } from 'react-native';
 import { setUpPhone, tap, type } from './phone';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const phone = setUpPhone();
 
 async function pick(label, date) {

@@ -31,6 +31,14 @@ jest.mock('expo-linking', () => ({
   openSettings: jest.fn(),
 }));
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-network', () => jest.requireActual('./system/network'));
+jest.mock('expo-notifications', () => jest.requireActual('./system/notifications'));
+
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {

@@ -63,3 +63,7 @@ export async function expectAccessible(page) {
 export async function expectNoSidewaysScroll(page) {
   expect(await page.evaluate(() => document.documentElement.scrollWidth - innerWidth)).toBeLessThanOrEqual(0);
 }
+
+export function storedInBrowser(page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}

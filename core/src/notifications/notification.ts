@@ -34,3 +34,7 @@ export type MemberNotification = z.infer<typeof notificationSchema>;
 export function headlineOf([first, ...others]: readonly [{ title: string }, ...unknown[]]): string {
   return others.length === 0 ? first.title : `${first.title} (and ${countOf(others.length, 'more', 'more')})`;
 }
+
+export function countUnread(notifications: readonly MemberNotification[] = []): number {
+  return notifications.filter(({ read }) => !read).length;
+}

@@ -29,6 +29,8 @@ export const invitationSchema = z.object({
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 
+export const memberNameSchema = z.object({ name: personNameField });
+
 export const memberChangesSchema = invitationSchema.pick({ name: true, role: true }).partial();
 export type MemberChanges = z.infer<typeof memberChangesSchema>;
 
@@ -36,8 +38,6 @@ export type MemberChanges = z.infer<typeof memberChangesSchema>;
 export function canChangeMember(actor: Actor, member: Actor, changes: MemberChanges): boolean {
   return can(actor, 'manageGroup') || (actor.id === member.id && changes.role === undefined);
 }
-
-export const LAST_ADMIN = 'A group needs an admin who has signed in. Make someone else an admin first.';
 
 /** An invited admin doesn't count: they may never sign in. */
 export function otherActiveAdmins(member: Actor, board: Member[]): Member[] {

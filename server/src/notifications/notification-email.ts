@@ -43,7 +43,10 @@ export function notificationEmail(
       language: 'en',
       subject: headlineOf(waiting),
       heading: `${countOf(waiting.length, 'update')} for you`,
-      blocks: [...cards, { type: 'button', label: 'See all notifications', url: `${appUrl}/notifications` }],
+      blocks: [
+        ...cards,
+        { type: 'button', label: 'See all notifications', url: `${appUrl}/notifications?orgId=${org.id}` },
+      ],
       footer: `${whyByEmail} To turn these emails off, go to More, then Notification settings.`,
     },
   };

@@ -30,7 +30,7 @@ export async function listNotifications(db: Queries, caller: Caller): Promise<Me
 }
 
 /** Hands each waiting notification to exactly one taker, an app or the email sweep. Oldest first. */
-export async function takeWaiting({ tx, now }: Work, which: SQL | undefined): Promise<NotificationRow[]> {
+export async function takeWaiting({ tx, now }: Work, which?: SQL): Promise<NotificationRow[]> {
   const taken = await tx
     .select()
     .from(notifications)

@@ -1,11 +1,4 @@
-import {
-  can,
-  canChangeMember,
-  isLastAdmin,
-  LAST_ADMIN,
-  type Member,
-  type MemberChanges,
-} from '@bunting/core';
+import { can, canChangeMember, isLastAdmin, type Member, type MemberChanges } from '@bunting/core';
 import { eq } from 'drizzle-orm';
 import type { Caller } from '../auth/guard';
 import { hasChanges } from '../db/changes';
@@ -35,7 +28,11 @@ export async function lockBoard(tx: Queries, caller: Caller, memberId: string): 
 }
 
 export function lastAdmin(): Refusal {
-  return new Refusal(409, 'last_admin', LAST_ADMIN, { role: LAST_ADMIN });
+  return new Refusal(
+    409,
+    'last_admin',
+    'A group needs an admin who has signed in. Make someone else an admin first.',
+  );
 }
 
 export async function changeMember(
