@@ -41,7 +41,8 @@ function readCents(text: string): number | undefined {
   const match = SPELLINGS.map((spelling) => spelling.exec(digits)).find(Boolean);
   if (!match) return undefined;
   const [, whole = '', cents = ''] = match;
-  return Number(whole.replace(/\D/g, '') + cents.padEnd(2, '0'));
+  // However many digits there are, the answer must be "too large", and not "no whole number".
+  return Math.min(Number(whole.replace(/\D/g, '') + cents.padEnd(2, '0')), Number.MAX_SAFE_INTEGER);
 }
 
 /** An amount as people type it, read into cents. */

@@ -1,7 +1,7 @@
 // From a multipart request to a stored file with its record.
 import { randomUUID } from 'node:crypto';
 import { FILE_TOO_LARGE, LIMITS, NO_FILE_CHOSEN, type EventFile, type NewUpload } from '@bunting/core';
-import type { FastifyMultipartOptions, MultipartFields } from '@fastify/multipart';
+import type { FastifyMultipartOptions, MultipartFields, SavedMultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import { invalidField, Refusal } from '../http/refusal';
@@ -19,17 +19,26 @@ export const MULTIPART_OPTIONS: FastifyMultipartOptions = {
 // Uploads wait in temporary files, and only this many are in memory at once.
 const inTurn = pLimit(2);
 
+function spooledFile(request: FastifyRequest): SavedMultipartFile {
+  const [spooled] = request.savedRequestFiles ?? [];
+  if (!spooled) throw invalidField('file', NO_FILE_CHOSEN);
+  return spooled;
+}
+
 /** Spools the file to a temporary one, which goes with the response, and makes the other parts the body. */
 export async function readMultipart(request: FastifyRequest): Promise<void> {
   if (!request.isMultipart()) return;
-  const { files, values } = await request.saveRequestFiles().catch((error: NodeJS.ErrnoException) => {
+  const { values } = await request.saveRequestFiles().catch((error: NodeJS.ErrnoException) => {
     if (error.syscall) throw storageFailure(request, error);
     throw new Refusal(400, 'bad_request', "We couldn't read this upload. Send one file, and its kind.");
   });
   const fields = Object.values(values as MultipartFields)
     .flat()
     .flatMap((part) => (part?.type === 'field' ? [[part.fieldname, part.value] as const] : []));
-  request.body = { name: files[0]?.filename, ...Object.fromEntries(fields) };
+  const parts = Object.fromEntries(fields);
+  if (parts.kind === 'note')
+    throw invalidField('kind', 'A note is text. Tag an upload as contract, flyer, photo or receipt.');
+  request.body = { name: spooledFile(request).filename, ...parts };
 }
 
 async function storeContent(request: FastifyRequest, path: string): Promise<StoredContent> {
@@ -47,8 +56,7 @@ export async function receiveUpload(
   upload: NewUpload,
 ): Promise<EventFile> {
   const { caller, server } = request;
-  const [spooled] = request.savedRequestFiles ?? [];
-  if (!spooled) throw invalidField('file', NO_FILE_CHOSEN);
+  const spooled = spooledFile(request);
   if (spooled.file.truncated) throw new Refusal(413, 'too_large', FILE_TOO_LARGE, { file: FILE_TOO_LARGE });
 
   // The bytes are stored first, so that no record is ever without them.
