@@ -101,10 +101,15 @@ describe('what is stored', () => {
     expect(await onDisk(bunting)).toEqual(Array(2).fill(expect.stringMatching(/^[0-9a-f-]{36}$/)));
   });
 
-  test('an upload that is sent twice is stored once', async ({ bunting, board, event }) => {
+  test('an upload that is sent again, at once or later, is stored once', async ({
+    bunting,
+    board,
+    event,
+  }) => {
     const id = crypto.randomUUID();
     const [first, second] = await Promise.all([1, 2].map(() => upload(board.editor, event, PDF, { id })));
-    expect([first.body.id, second.body.id]).toEqual([id, id]);
+    const later = await upload(board.editor, event, PDF, { id });
+    expect([first, second, later].map(({ body }) => body.id)).toEqual([id, id, id]);
     expect(await onDisk(bunting)).toHaveLength(1);
     expect((await download(board.viewer, { id })).bytes).toEqual(PDF);
   });

@@ -7,7 +7,7 @@ import type { Queries } from '../db/database';
 import { expenses, files, shoppingItems, type FileRow } from '../db/schema';
 import { lockEvent } from '../events/lock-event';
 import { requireRoom } from '../events/require-room';
-import { forbidden, found, invalidField } from '../http/refusal';
+import { forbidden, invalidField, notFound } from '../http/refusal';
 import type { Work } from '../parts';
 import { deleteFiles } from './delete-files';
 
@@ -19,8 +19,18 @@ export function readFiles(db: Queries, which: SQL | undefined): Promise<FileRow[
   return db.select().from(files).where(which).orderBy(files.position);
 }
 
+export async function findEventFile(
+  db: Queries,
+  eventId: string,
+  fileId: string,
+): Promise<FileRow | undefined> {
+  return (await readFiles(db, and(eq(files.eventId, eventId), eq(files.id, fileId))))[0];
+}
+
 async function readEventFile(db: Queries, eventId: string, fileId: string): Promise<FileRow> {
-  return found(await readFiles(db, and(eq(files.eventId, eventId), eq(files.id, fileId))), 'file');
+  const file = await findEventFile(db, eventId, fileId);
+  if (!file) throw notFound('file');
+  return file;
 }
 
 function noteColumns(noteText: string): Pick<FileRow, 'noteText' | 'mime' | 'sizeBytes'> {

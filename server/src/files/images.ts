@@ -28,13 +28,14 @@ export async function openHeic(path: string): Promise<Sharp> {
     execArgv: [],
   });
   const [{ width, height, data }] = (await once(worker, 'message')) as [DecodedHeic];
+  await worker.terminate();
   if (!data) throw tooManyPixels();
   return sharp(data, { raw: { width, height, channels: 4 } }).flatten({ background: 'white' });
 }
 
 export async function openImage(path: string): Promise<Sharp> {
   // Some cameras write JPEGs that draw a harmless warning, which sharp would refuse by default.
-  const image = sharp(path, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  const image = sharp(path, { failOn: 'error', limitInputPixels: false });
   const { width, height } = await image.metadata();
   if (width * height > LIMITS.imagePixels) throw tooManyPixels();
   return image;
@@ -47,6 +48,7 @@ export async function redraw(opening: Promise<Sharp>, format: 'jpeg' | 'png'): P
       await opening
     )
       .resize(LIMITS.imageLongSide, LIMITS.imageLongSide, { fit: 'inside', withoutEnlargement: true })
+      .autoOrient()
       .toFormat(format)
       .toBuffer();
   } catch (error) {

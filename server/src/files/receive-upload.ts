@@ -5,7 +5,7 @@ import type { FastifyMultipartOptions, MultipartFields, SavedMultipartFile } fro
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import { invalidField, Refusal } from '../http/refusal';
-import { recordFile, type StoredContent } from './files';
+import { findEventFile, recordFile, type StoredContent } from './files';
 import { storageFailure } from './storage-failure';
 import { vetUpload } from './vet-upload';
 
@@ -16,8 +16,8 @@ export const MULTIPART_OPTIONS: FastifyMultipartOptions = {
   preservePath: true,
 };
 
-// Uploads wait in temporary files, and only this many are in memory at once.
-const inTurn = pLimit(2);
+// Uploads wait in temporary files, and only one is in memory at a time.
+const inTurn = pLimit(1);
 
 function spooledFile(request: FastifyRequest): SavedMultipartFile {
   const [spooled] = request.savedRequestFiles ?? [];
@@ -59,13 +59,16 @@ export async function receiveUpload(
   const spooled = spooledFile(request);
   if (spooled.file.truncated) throw new Refusal(413, 'too_large', FILE_TOO_LARGE, { file: FILE_TOO_LARGE });
 
+  const firstTry = upload.id && (await findEventFile(server.parts.db, eventId, upload.id));
+  if (firstTry) return firstTry;
+
   // The bytes are stored first, so that no record is ever without them.
   const stored = await inTurn(() => storeContent(request, spooled.filepath));
   let isRecorded = false;
   try {
     return await server.transact(async (work) => {
       const file = await recordFile(work, caller, eventId, { ...upload, ...stored });
-      // A retry finds the first try's record, which has its own bytes.
+      // A retry that overlapped its first try gets that record, which has its own bytes.
       isRecorded = file.storageKey === stored.storageKey;
       return file;
     });

@@ -19,8 +19,8 @@ export function ItemRow({ item, buyerName, onOpen, onTick }: ItemRowProps): Reac
       title={name}
       detail={joinDetails(
         quantity,
-        estCostCents > 0 && `Est. ${formatAmount(estCostCents, org.currency)}`,
-        actualCostCents !== null && `Paid ${formatAmount(actualCostCents, org.currency)}`,
+        estCostCents > 0 && `Est.\u00a0${formatAmount(estCostCents, org.currency)}`,
+        actualCostCents !== null && `Paid\u00a0${formatAmount(actualCostCents, org.currency)}`,
       )}
       done={bought}
       onPress={mayBuy ? onOpen : undefined}

@@ -34,7 +34,7 @@ function StoreHeading({ group: { store, items } }: StoreHeadingProps): ReactNode
   const bought = items.filter((item) => item.bought).length;
   return (
     <SectionHeading title={store}>
-      <Text variant="detail">{`${bought} of ${items.length} bought`}</Text>
+      <Text variant="detail">{`${bought} of ${items.length}`}</Text>
       <ProgressBar share={shareOf(bought, items.length)} tone="info" width={BAR_WIDTH} />
     </SectionHeading>
   );
