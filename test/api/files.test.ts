@@ -3,7 +3,8 @@ import { LIMITS } from '@bunting/core';
 import sharp from 'sharp';
 import { describe, expect, vi } from 'vitest';
 import { deleteFile } from '../../server/src/files/files';
-import { createOtherBoard } from '../support/board';
+import { createBoard, createOtherBoard } from '../support/board';
+import { startProduction } from '../support/production';
 import { test } from '../support/server-test';
 import { describeImage, HEIC, PDF, pdfOfSize, redAndBlue, upload } from '../support/uploads';
 
@@ -64,6 +65,14 @@ describe('what is stored', () => {
         bottomLeft: 'red',
       });
     }
+  });
+
+  test('the production build converts HEIC too', async ({ onTestFinished }) => {
+    const production = await startProduction();
+    onTestFinished(production.stop);
+    const board = await createBoard(production);
+    const { bytes } = await stored(board, await board.addEvent(), HEIC);
+    expect(await describeImage(bytes)).toMatchObject({ format: 'jpeg', width: 2000 });
   });
 
   test('a small PNG stays a PNG of its size, and only images have thumbnails', async ({ board, event }) => {

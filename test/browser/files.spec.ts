@@ -27,6 +27,10 @@ function interceptUploads(page, handle) {
   );
 }
 
+async function signedInAgain(bunting, member) {
+  return { ...member, token: await bunting.app.transact((work) => issueToken(work, member.email)) };
+}
+
 async function startExpense(page) {
   await button(page, 'New expense').click();
   await page.getByLabel('What it was for').fill('Ice');
@@ -201,8 +205,7 @@ test("a waiting upload outlasts a restart and an expired token, and is only its 
   await openApp(board.admin, path);
   await expect(page.getByText('No notes or files yet')).toBeVisible();
 
-  const token = await bunting.app.transact((work) => issueToken(work, board.editor.email));
-  await openApp({ ...board.editor, token }, path);
+  await openApp(await signedInAgain(bunting, board.editor), path);
   await expect(button(page, /^DJ.pdf/)).toBeVisible();
   expect(await event.list('files')).toMatchObject([{ addedBy: board.editor.id, sizeBytes: PDF.length }]);
 });
@@ -224,4 +227,26 @@ test('a receipt that arrived but was not attached is attached on the next try, a
   await page.getByRole('tab', { name: 'Budget' }).click();
   await expect(button(page, 'Ice Jordan Miles · today $12.00')).toBeVisible();
   expect(await event.list('files')).toHaveLength(1);
+});
+
+test('signing out warns before it drops a waiting upload', async ({
+  page,
+  bunting,
+  board,
+  event,
+  openApp,
+}) => {
+  await interceptUploads(page, (route) => route.abort());
+  await openApp(board.editor, `${event.path}/files`);
+  await addFile(page, 'PDF', 'DJ.pdf', PDF);
+  await expect(page.getByText('Waiting to upload')).toBeVisible();
+
+  await openApp(board.editor, '/more');
+  await button(page, 'Sign out').click();
+  await expect(page.getByText('You will lose 1 file')).toBeVisible();
+  await button(page, 'Sign out').last().click();
+  await expect(button(page, 'Email me a code')).toBeVisible();
+
+  await openApp(await signedInAgain(bunting, board.editor), `${event.path}/files`);
+  await expect(page.getByText('No notes or files yet')).toBeVisible();
 });
