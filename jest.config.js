@@ -11,8 +11,6 @@ const UNBUILT_PACKAGES = [
 
 module.exports = {
   testTimeout: 120_000,
-  // The query cache's timers would keep the process alive for minutes.
-  forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test/phone'],

@@ -1,15 +1,13 @@
 import { isImage, type EventFile, type FileChanges, type NewNote } from '@bunting/core';
-import { QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import { useListChanges, useResource, type ListChanges } from './server-data';
 import { transfer } from './transfer';
 
 const THUMBNAIL_RETRY_MS = 20_000;
 
-// Content never changes and is too large to store for offline use, so it has a cache of its own.
-const contentCache = new QueryClient({
-  defaultOptions: { queries: { staleTime: Infinity, networkMode: 'always', retry: false } },
-});
+/** A file's content never changes, so no other change makes it stale. */
+const READ_ONCE = { staleTime: 'static', retry: false } as const;
 
 export const filesPath = (eventId: string): string => `/events/${eventId}/files`;
 
@@ -31,18 +29,21 @@ export function asImageUri(content: Uint8Array, mime: string): string {
 }
 
 export function useFileContent({ id }: EventFile): UseQueryResult<Uint8Array<ArrayBuffer>> {
-  return useQuery({ queryKey: [id], queryFn: () => download(`/files/${id}`), gcTime: 0 }, contentCache);
+  return useQuery({
+    ...READ_ONCE,
+    queryKey: ['files', id],
+    queryFn: () => download(`/files/${id}`),
+    gcTime: 0,
+  });
 }
 
 /** Undefined until it has loaded, and for a file that is no image. */
 export function useThumbnailUri(file: EventFile): string | undefined {
-  return useQuery(
-    {
-      queryKey: [file.id, 'thumbnail'],
-      queryFn: async () => asImageUri(await download(`/files/${file.id}/thumbnail`), 'image/jpeg'),
-      enabled: isImage(file),
-      refetchInterval: ({ state }) => state.data === undefined && THUMBNAIL_RETRY_MS,
-    },
-    contentCache,
-  ).data;
+  return useQuery({
+    ...READ_ONCE,
+    queryKey: ['files', file.id, 'thumbnail'],
+    queryFn: async () => asImageUri(await download(`/files/${file.id}/thumbnail`), 'image/jpeg'),
+    enabled: isImage(file),
+    refetchInterval: ({ state }) => state.data === undefined && THUMBNAIL_RETRY_MS,
+  }).data;
 }

@@ -54,9 +54,9 @@ const persister: Persister = {
   removeClient: () => AsyncStorage.removeItem(STORAGE_KEY),
 };
 
-/** Data outlasts a read that failed, but not one that the server refused. */
-function isWorthKeeping({ state }: Query): boolean {
-  return state.data !== undefined && !isRefusal(state.error);
+/** Data outlasts a read that failed, but not one that the server refused. Files' contents are too large. */
+function isWorthKeeping({ queryKey: [resource], state }: Query): boolean {
+  return resource !== 'files' && state.data !== undefined && !isRefusal(state.error);
 }
 
 function optionsFor(queryClient: QueryClient, owner: string): PersistQueryClientOptions {
