@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, type Space } from '../../theme';
 import type { Query } from '../feedback/Loaded';
+import { ListCell } from './ListCell';
 import { usePageScroll } from './use-page-scroll';
 
 interface ListProps<Item> {
@@ -43,6 +44,7 @@ export function List<Item>({
       renderItem={({ item }) => (
         <View style={gap !== 'none' && { paddingBottom: space[gap] }}>{renderItem(item)}</View>
       )}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}
