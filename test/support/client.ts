@@ -1,7 +1,8 @@
 /** Calls the API as a program would. `send` gives the answer as it is; the others give its body or throw. */
 export function clientOf(baseUrl, token?) {
   async function send(method, path, body?, headers = {}) {
-    const isJson = body !== undefined && !(body instanceof FormData || body instanceof URLSearchParams);
+    const isJson =
+      body !== undefined && ![FormData, URLSearchParams, Blob].some((kind) => body instanceof kind);
     const response = await fetch(new URL(path, baseUrl), {
       method,
       redirect: 'manual',

@@ -13,6 +13,7 @@ export async function startInbox() {
   const emails = [];
   const accepting = () => ({ connect: undefined, login: undefined, data: undefined, recipient: {} });
   const answers = accepting();
+  let held;
   const answer = (reply, done, result?) => (reply ? done(smtpError(reply)) : done(null, result));
 
   const server = new SMTPServer({
@@ -26,11 +27,14 @@ export async function startInbox() {
     onMailFrom: (_from, _session, done) => answer(answers.connect, done),
     onRcptTo: ({ address }, _session, done) => answer(answers.recipient[address], done),
     async onData(stream, session, done) {
-      const raw = Buffer.concat(await stream.toArray());
+      // A sender that is killed leaves its email unfinished.
+      const raw = await stream.toArray().then(Buffer.concat, () => undefined);
+      if (!raw) return;
       if (!answers.data) {
         const recipients = session.envelope.rcptTo.map(({ address }) => address);
         emails.push({ ...(await simpleParser(raw)), raw: raw.toString(), recipients });
       }
+      await held;
       answer(answers.data, done);
     },
   });
@@ -44,6 +48,12 @@ export async function startInbox() {
     to: (address) => emails.filter(({ recipients }) => recipients.includes(address)),
     goDown: () => (answers.connect = '421 Service not available'),
     comeBack: () => Object.assign(answers, accepting()),
+    /** Takes emails in but leaves their senders waiting to hear so. Gives a function that answers them. */
+    holdAnswers() {
+      let release;
+      held = new Promise((resolve) => (release = resolve));
+      return release;
+    },
     /** Ends the connections that are open, so that the next email has to log in again. */
     async hangUp() {
       for (const connection of server.connections) connection.close();

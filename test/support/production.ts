@@ -12,11 +12,13 @@ import { clientOf } from './client';
 import { createEmptyDatabase } from './database';
 import { startInbox } from './inbox';
 
+const NODE_MAIN = [process.execPath, 'server/dist/main.js'];
+
 /** One process of the built server (`npm run build`), once it answers. It rejects with the log if it stops first. */
-export async function spawnServer(settings) {
+export async function spawnServer(settings, [program, ...args] = NODE_MAIN) {
   const port = settings.PORT ?? (await getPort({ host: '127.0.0.1' }));
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, ['server/dist/main.js'], {
+  const child = spawn(program, args, {
     env: { ...process.env, PUBLIC_URL: url, ...settings, PORT: port },
   });
   const closed = once(child, 'close');
@@ -27,22 +29,25 @@ export async function spawnServer(settings) {
     if (child.exitCode !== null) throw await closed.then(() => new Error(log));
     await sleep(20);
   }
+  // Under `npm start`, the server is not the child itself.
+  const pid = Number(/"pid":(\d+)/.exec(log)[1]);
   return {
     url,
     port,
-    pid: child.pid,
+    pid,
     visitor: clientOf(url),
     log: () => log,
-    /** Gives the exit code. */
+    /** Gives the exit code. npm could not pass SIGKILL on, so that one goes straight to the server. */
     async kill(signal = 'SIGKILL') {
-      child.kill(signal);
+      if (signal !== 'SIGKILL' || pid === child.pid) child.kill(signal);
+      else if (child.stdout.readable) process.kill(pid, signal);
       return (await closed)[0];
     },
   };
 }
 
 /** The production build on an empty database, with the real clock. `createBoard` takes it like an in-process server. */
-export async function startProduction(overrides?) {
+export async function startProduction(overrides?, command?) {
   const [database, inbox, filesDir] = await Promise.all([
     createEmptyDatabase(),
     startInbox(),
@@ -59,13 +64,22 @@ export async function startProduction(overrides?) {
   const processes = [];
 
   async function addProcess(more = {}) {
-    const server = await spawnServer({ ...settings, ...more });
+    const server = await spawnServer({ ...settings, ...more }, command);
     processes.push(server);
     return server;
   }
 
-  const first = await addProcess();
-  const db = connectDatabase(database.url);
+  const db = connectDatabase(database.url, { query_timeout: 0 });
+
+  async function stop() {
+    await Promise.all([...processes.map((server) => server.kill()), db.$client.end()]);
+    await Promise.all([inbox.stop(), database.drop(), rm(filesDir, { recursive: true, force: true })]);
+  }
+
+  const first = await addProcess().catch(async (error) => {
+    await stop();
+    throw error;
+  });
   return {
     ...first,
     inbox,
@@ -76,10 +90,7 @@ export async function startProduction(overrides?) {
       transact: createTransact({ db, clock: systemClock, publicUrl: first.url }, () => undefined, console),
     },
     sql: async (statement, values?) => (await db.$client.query(statement, values)).rows,
-    async stop() {
-      await Promise.all([...processes.map((server) => server.kill()), db.$client.end()]);
-      await Promise.all([inbox.stop(), database.drop(), rm(filesDir, { recursive: true, force: true })]);
-    },
+    stop,
   };
 }
 

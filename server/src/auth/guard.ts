@@ -4,6 +4,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Queries } from '../db/database';
 import { events, files, members, organizations, type MemberRow, type OrganizationRow } from '../db/schema';
+import type { RequestWork } from '../http/closing';
 import { forbidden, notFound, Refusal } from '../http/refusal';
 import { holderOfToken } from './tokens';
 
@@ -87,12 +88,12 @@ async function guard(request: FastifyRequest): Promise<void> {
   request.caller = { member: { ...member, status: 'active' }, org };
 }
 
-export function guardEveryRoute(app: FastifyInstance): void {
+export function guardEveryRoute(app: FastifyInstance, requestWork: RequestWork): void {
   app.decorateRequest('person');
   app.decorateRequest('caller');
   app.addHook('onRoute', ({ config, method, url }) => {
     if (!config?.access)
       throw new Error(`${String(method)} ${url} must say who may call it, in config.access`);
   });
-  app.addHook('onRequest', guard);
+  app.addHook('onRequest', (request) => requestWork.count(guard(request)));
 }

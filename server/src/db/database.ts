@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
+import { isOutage } from './outage';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -8,14 +9,18 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTIONS = 20;
-const CONNECTION_WAIT_MS = 10_000;
+/** For a connection, and for each answer. The app gives up on a call after 15 seconds. */
+const LONGEST_WAIT_MS = 10_000;
+const LONGEST_PAUSE_MS = 30_000;
 
-export function connectDatabase(url: string): Database {
+export function connectDatabase(url: string | undefined, overrides?: pg.PoolConfig): Database {
   const pool = new pg.Pool({
     connectionString: url,
     max: CONNECTIONS,
-    connectionTimeoutMillis: CONNECTION_WAIT_MS,
+    connectionTimeoutMillis: LONGEST_WAIT_MS,
+    query_timeout: LONGEST_WAIT_MS,
     keepAlive: true,
+    ...overrides,
   });
   // A lost connection fails its query and leaves the pool. Unheard, its event would end the process.
   pool.on('error', () => undefined);
@@ -25,17 +30,37 @@ export function connectDatabase(url: string): Database {
 
 const queriesByConnection = new WeakMap<pg.PoolClient, Queries>();
 
-/** Lends one connection. Drizzle's own pooled transaction never returns one that breaks at BEGIN. */
-export async function withConnection<Result>(
+function queriesOn(client: pg.PoolClient): Queries {
+  const queries = queriesByConnection.get(client) ?? drizzle(client, { casing: 'snake_case' });
+  queriesByConnection.set(client, queries);
+  return queries;
+}
+
+/**
+ * Runs a job in a transaction. Drizzle's own loses a connection that breaks at BEGIN, and returns one that has
+ * gone silent to the pool.
+ *
+ * PostgreSQL ends a transaction that pauses for longer than `longestPauseMs` between statements. Otherwise, one
+ * whose connection was lost without a word would keep its locks for hours.
+ */
+export async function inTransaction<Result>(
   db: Database,
-  job: (connection: Queries) => Promise<Result>,
+  job: (tx: Queries) => Promise<Result>,
+  longestPauseMs = LONGEST_PAUSE_MS,
 ): Promise<Result> {
   const client = await db.$client.connect();
   try {
-    const queries = queriesByConnection.get(client) ?? drizzle(client, { casing: 'snake_case' });
-    queriesByConnection.set(client, queries);
-    return await job(queries);
-  } finally {
+    await client.query(`begin;
+      set local statement_timeout = ${db.$client.options.query_timeout ?? 0};
+      set local idle_in_transaction_session_timeout = ${longestPauseMs}`);
+    const result = await job(queriesOn(client));
+    await client.query('commit');
     client.release();
+    return result;
+  } catch (error) {
+    const isRolledBack = !isOutage(error) && (await client.query('rollback').catch(() => false));
+    // Given true, this closes the connection, which rolls back as well.
+    client.release(!isRolledBack);
+    throw error;
   }
 }

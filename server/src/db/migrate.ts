@@ -1,12 +1,23 @@
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { MIGRATIONS_DIR } from '../locations';
-import type { Database } from './database';
+import { connectDatabase, inTransaction, type Database } from './database';
 import { takeTurn } from './take-turn';
 
-/** Brings the tables up to date. Processes that start together take turns. */
+const NO_LIMIT = 0;
+
+/** Brings the tables up to date, however long that takes. Processes that start together take turns. */
 export async function migrateDatabase(db: Database): Promise<void> {
-  await db.transaction(async (tx) => {
-    await takeTurn(tx, 'migrations');
-    await migrate(db, { migrationsFolder: MIGRATIONS_DIR });
-  });
+  const unhurried = connectDatabase(db.$client.options.connectionString, { query_timeout: NO_LIMIT });
+  try {
+    await inTransaction(
+      unhurried,
+      async (tx) => {
+        await takeTurn(tx, 'migrations');
+        await migrate(unhurried, { migrationsFolder: MIGRATIONS_DIR });
+      },
+      NO_LIMIT,
+    );
+  } finally {
+    await unhurried.$client.end();
+  }
 }

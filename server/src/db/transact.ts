@@ -1,7 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { describeError } from '../http/describe-error';
 import type { Parts, Transact, Work } from '../parts';
-import { withConnection } from './database';
+import { inTransaction } from './database';
 
 export function createTransact(parts: Parts, wakeMailSender: () => void, log: FastifyBaseLogger): Transact {
   const { db, clock, push, fileStore, publicUrl } = parts;
@@ -10,10 +10,8 @@ export function createTransact(parts: Parts, wakeMailSender: () => void, log: Fa
     const followUps = new Set<() => void | Promise<void>>();
     const afterCommit: Work['afterCommit'] = (action) => void followUps.add(action);
 
-    const result = await withConnection(db, (connection) =>
-      connection.transaction((tx) =>
-        job({ tx, now: clock.now(), push, fileStore, publicUrl, afterCommit, wakeMailSender }),
-      ),
+    const result = await inTransaction(db, (tx) =>
+      job({ tx, now: clock.now(), push, fileStore, publicUrl, afterCommit, wakeMailSender }),
     );
 
     for (const followUp of followUps) {

@@ -19,6 +19,10 @@ export const MULTIPART_OPTIONS: FastifyMultipartOptions = {
 // Uploads wait in temporary files, and only one is in memory at a time.
 const inTurn = pLimit(1);
 
+function tooLarge(): Refusal {
+  return new Refusal(413, 'too_large', FILE_TOO_LARGE, { file: FILE_TOO_LARGE });
+}
+
 function spooledFile(request: FastifyRequest): SavedMultipartFile {
   const [spooled] = request.savedRequestFiles ?? [];
   if (!spooled) throw invalidField('file', NO_FILE_CHOSEN);
@@ -28,6 +32,7 @@ function spooledFile(request: FastifyRequest): SavedMultipartFile {
 /** Spools the file to a temporary one, which goes with the response, and makes the other parts the body. */
 export async function readMultipart(request: FastifyRequest): Promise<void> {
   if (!request.isMultipart()) return;
+  if (Number(request.headers['content-length']) > LIMITS.uploadBytes + LIMITS.bodyBytes) throw tooLarge();
   const { values } = await request.saveRequestFiles().catch((error: NodeJS.ErrnoException) => {
     if (error.syscall) throw storageFailure(request, error);
     throw new Refusal(400, 'bad_request', "We couldn't read this upload. Send one file, and its kind.");
@@ -57,7 +62,7 @@ export async function receiveUpload(
 ): Promise<EventFile> {
   const { caller, server } = request;
   const spooled = spooledFile(request);
-  if (spooled.file.truncated) throw new Refusal(413, 'too_large', FILE_TOO_LARGE, { file: FILE_TOO_LARGE });
+  if (spooled.file.truncated) throw tooLarge();
 
   const firstTry = upload.id && (await findEventFile(server.parts.db, eventId, upload.id));
   if (firstTry) return firstTry;

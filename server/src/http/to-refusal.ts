@@ -1,14 +1,9 @@
 // Turns whatever a request threw into an answer that is safe and fit to show.
 import { LIMITS } from '@bunting/core';
 import type { FastifyError, FastifyRequest } from 'fastify';
+import { isOutage } from '../db/outage';
 import { describeError } from './describe-error';
 import { notFound, Refusal } from './refusal';
-
-// Socket errors, and PostgreSQL's classes for a failed connection, exhausted resources and a shutdown.
-const OUTAGE_CODES = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|08|53|57P)/;
-// pg gives these no code.
-const OUTAGE_REASONS =
-  /^(Connection terminated|timeout exceeded when|Client has encountered|Query read timeout)/;
 
 function invalidInput({ validation = [], validationContext }: FastifyError): Refusal {
   if (validationContext === 'params') return notFound('record');
@@ -31,10 +26,9 @@ export function toRefusal(error: FastifyError | Refusal, request: FastifyRequest
     return new Refusal(error.statusCode, 'bad_request', "We couldn't read this request.");
   }
 
-  const description = describeError(error);
   // The route's pattern, since the address itself may hold a token.
-  request.log.error({ ...description, route: request.routeOptions.url }, 'A request failed');
-  return OUTAGE_CODES.test(description.code ?? '') || OUTAGE_REASONS.test(description.reason)
+  request.log.error({ ...describeError(error), route: request.routeOptions.url }, 'A request failed');
+  return isOutage(error)
     ? new Refusal(503, 'unavailable', "Bunting can't reach its database. Please try again in a minute.")
     : new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again.');
 }

@@ -1,7 +1,7 @@
 // Sends a few emails while their rows stay locked. If the process dies, the locks go and another takes them.
 import { groupBy, type EmailStatus } from '@bunting/core';
 import { sql } from 'drizzle-orm';
-import { withConnection, type Queries } from '../db/database';
+import { inTransaction, type Queries } from '../db/database';
 import { idsOf, isAmong } from '../db/is-among';
 import { outbox } from '../db/schema';
 import type { Parts } from '../parts';
@@ -10,6 +10,8 @@ import { isWaiting } from './outbox';
 
 const BATCH_SIZE = 5;
 const LONGEST_WAIT_SECONDS = 300;
+/** Well beyond the mailer's time-outs. After it, PostgreSQL frees the rows of a sender that has vanished. */
+const LONGEST_BATCH_MS = 300_000;
 
 interface ClaimedEmail extends OutgoingEmail, Record<string, unknown> {
   isExpired: boolean;
@@ -64,14 +66,16 @@ async function record(tx: Queries, ids: string[], status: EmailStatus, now: Date
 }
 
 export function sendBatch({ db, mailer, clock }: Parts): Promise<Attempt[]> {
-  return withConnection(db, (connection) =>
-    connection.transaction(async (tx) => {
+  return inTransaction(
+    db,
+    async (tx) => {
       const claimed = await claim(tx, clock.now());
       const attempts = await Promise.all(claimed.map((email) => attempt(mailer, email)));
       for (const [status, alike] of groupBy(attempts, ({ status }) => status)) {
         await record(tx, idsOf(alike), status, clock.now());
       }
       return attempts;
-    }),
+    },
+    LONGEST_BATCH_MS,
   );
 }

@@ -10,7 +10,7 @@ export interface ScheduledSweep {
 
 interface Sweeper {
   start: () => void;
-  /** Resolves when the sweeps under way have finished. */
+  /** Resolves when the transactions under way have finished. What is still due waits for the next sweep. */
   stop: () => Promise<void>;
   runAll: () => Promise<void>;
 }
@@ -32,9 +32,16 @@ export function createSweeper(sweeps: ScheduledSweep[], transact: Transact, log:
   const stopping = new AbortController();
   let loops: Promise<void>[] = [];
 
+  const unlessStopping: Transact = async (job) => {
+    stopping.signal.throwIfAborted();
+    return transact(job);
+  };
+
   async function repeat({ run, everySeconds }: ScheduledSweep): Promise<void> {
     while (!stopping.signal.aborted) {
-      await run(transact).catch((error: unknown) => log.error(describeError(error), `${run.name} failed`));
+      await run(unlessStopping).catch((error: unknown) => {
+        if (!stopping.signal.aborted) log.error(describeError(error), `${run.name} failed`);
+      });
       await sleep(everySeconds * 1000, undefined, { signal: stopping.signal }).catch(() => undefined);
     }
   }
