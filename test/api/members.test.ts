@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 import { createOtherBoard } from '../support/board';
+import { untilWaitingForLocks } from '../support/held-open';
 import { test } from '../support/server-test';
 
 const SAM = { name: 'Sam Okafor', email: 'sam@example.org', role: 'editor' };
@@ -53,7 +54,11 @@ describe('invitations', () => {
   }) => {
     const { admin, viewer } = board;
     await admin.delete(pathOf(board, viewer));
-    const again = await admin.post(`${board.path}/members`, { email: viewer.email, role: 'editor' });
+    const again = await admin.post(`${board.path}/members`, {
+      name: '',
+      email: viewer.email,
+      role: 'editor',
+    });
     expect(again).toMatchObject({ id: viewer.id, name: 'Alex Rivera', role: 'editor', status: 'invited' });
     expect((await viewer.send('GET', '/orgs')).status).toBe(401);
   });
@@ -131,18 +136,6 @@ describe.for([
     },
   );
 });
-
-function untilWaitingForLocks(bunting, count) {
-  return expect
-    .poll(
-      () =>
-        bunting.sql(
-          "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-        ),
-      { timeout: 20_000 },
-    )
-    .toHaveLength(count);
-}
 
 describe('removal', () => {
   test('frees open work, and leaves the name on what was done', async ({ bunting, board, event }) => {

@@ -13,7 +13,7 @@ test('an admin invites someone, resends, changes the role, removes them and invi
   await button(page, /^Members/).click();
 
   await button(page, 'Invite a member').click();
-  await page.getByLabel('Name', { exact: true }).fill('Sam Okafor');
+  await page.getByLabel('Name (optional)').fill('Sam Okafor');
   await page.getByLabel('Email').fill('Alex@example.org');
   await button(page, 'Send invitation').click();
   await expect(page.getByText('This person is already on your board.')).toBeVisible();

@@ -18,13 +18,19 @@ export async function holdOpen(bunting, job) {
   };
 }
 
+function waitingForLocks(bunting) {
+  return bunting.sql(
+    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+}
+
+export function untilWaitingForLocks(bunting, calls) {
+  return expect.poll(() => waitingForLocks(bunting), { timeout: 20_000 }).toHaveLength(calls);
+}
+
 /** Waits until a call has either been answered or come to wait for a lock. */
 export async function untilAnsweredOrBlocked(bunting, call) {
   let isAnswered = false;
   call.then(() => (isAnswered = true));
-  const waiting = () =>
-    bunting.sql(
-      `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-    );
-  await expect.poll(async () => isAnswered || (await waiting()).length > 0).toBe(true);
+  await expect.poll(async () => isAnswered || (await waitingForLocks(bunting)).length > 0).toBe(true);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { emailField, ownIdShape, personNameField } from '../fields';
+import { emailField, optionalLine, ownIdShape, personNameField } from '../fields';
+import { LIMITS } from '../limits';
 import { can, ROLES, type Actor, type Role } from '../permissions';
 
 export const MEMBER_STATUSES = ['invited', 'active', 'removed'] as const;
@@ -23,7 +24,7 @@ export const ROLE_DESCRIPTIONS: Record<Role, { label: string; summary: string }>
 export const invitationSchema = z.object({
   ...ownIdShape,
   /** Without one, the member goes by their address. */
-  name: personNameField.optional(),
+  name: optionalLine(LIMITS.characters.name).optional(),
   email: emailField,
   role: z.enum(ROLES, 'Choose a role.'),
 });
@@ -31,7 +32,7 @@ export type Invitation = z.infer<typeof invitationSchema>;
 
 export const memberNameSchema = z.object({ name: personNameField });
 
-export const memberChangesSchema = invitationSchema.pick({ name: true, role: true }).partial();
+export const memberChangesSchema = memberNameSchema.extend({ role: invitationSchema.shape.role }).partial();
 export type MemberChanges = z.infer<typeof memberChangesSchema>;
 
 /** Anyone may change their own name. Everything else is for admins. */

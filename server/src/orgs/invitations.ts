@@ -44,7 +44,8 @@ async function mailInvitation(work: Work, inviter: Caller, invited: Member): Pro
 /** Someone who was removed gets their old record back, so that what they did stays theirs. */
 export async function inviteMember(work: Work, inviter: Caller, invitation: Invitation): Promise<MemberRow> {
   const { tx } = work;
-  const { email, role, name } = invitation;
+  const { email, role } = invitation;
+  const name = invitation.name || undefined;
   const parent = eq(members.orgId, inviter.org.id);
 
   await createOnce(tx, { table: members, id: invitation.id, parent }, async (id) => {

@@ -42,14 +42,17 @@ function MemberRow({ member: { id, name, email, role, status }, onPress }: Membe
   return (
     <ListRow
       title={id === me.id ? `${name} (you)` : name}
-      detail={email}
+      detail={name === email ? undefined : email}
       leading={<Avatar name={name} size={40} />}
-      trailing={
-        status === 'removed' ? (
+      tags={
+        status === 'removed' && (
           <Text variant="chip" color="actionInk">
             Invite again
           </Text>
-        ) : (
+        )
+      }
+      trailing={
+        status !== 'removed' && (
           <Tag label={ROLE_DESCRIPTIONS[role].label} tone={role === 'admin' ? 'action' : 'plain'} />
         )
       }

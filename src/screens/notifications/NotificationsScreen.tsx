@@ -13,6 +13,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Settings from 'lucide-react-native/icons/settings';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   BackHeader,
   Button,
@@ -48,9 +49,16 @@ function NotificationRow({ notification }: { notification: MemberNotification })
   return (
     <ListRow
       title={title}
-      detail={`${body}\n${sent}`}
+      detail={body}
+      tags={
+        <Row wrap style={styles.ownLine}>
+          <Text variant="detail" color="inkFaint">
+            {sent}
+          </Text>
+          {!read && <Tag label="New" tone="action" />}
+        </Row>
+      }
       leading={<Icon glyph={GLYPHS[type]} color={read ? 'inkFaint' : 'actionInk'} />}
-      trailing={!read && <Tag label="New" tone="action" />}
       stripe={read ? undefined : 'action'}
       onPress={() => open(notification)}
     />
@@ -109,3 +117,7 @@ export function NotificationsScreen({ navigation, route }: ScreenProps<'Notifica
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  ownLine: { width: '100%' },
+});

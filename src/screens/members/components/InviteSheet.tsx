@@ -31,8 +31,8 @@ export function InviteSheet({ former, onClose }: InviteSheetProps): ReactNode {
       submitLabel="Send invitation"
       onClose={onClose}
     >
-      <TextField form={form} name="name" label="Name" kind="name" />
       <TextField form={form} name="email" label="Email" kind="email" hint="They sign in with this address." />
+      <TextField form={form} name="name" label="Name (optional)" kind="name" />
       <RoleField form={form} name="role" />
     </FormSheet>
   );
