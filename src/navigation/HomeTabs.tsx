@@ -16,6 +16,7 @@ import { EventsScreen } from '../screens/events/EventsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { MyStuffScreen } from '../screens/my-stuff/MyStuffScreen';
 import { colors, space, textStyles } from '../theme';
+import { InertUnlessFocused } from './InertUnlessFocused';
 import type { HomeTabParams } from './types';
 
 const BAR_HEIGHT = 62;
@@ -36,7 +37,9 @@ export function HomeTabs(): ReactNode {
     <Tabs.Navigator
       // The tab bar already keeps these screens clear of the home bar.
       screenLayout={({ children }) => (
-        <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
+          <InertUnlessFocused>{children}</InertUnlessFocused>
+        </SafeAreaInsetsContext>
       )}
       tabBar={(props) => (
         <View role="navigation">

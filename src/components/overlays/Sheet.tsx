@@ -1,9 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, column, corners, motion, space } from '../../theme';
+import { colors, column, corners, motion, sizes, space } from '../../theme';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Stack';
@@ -23,6 +23,7 @@ export interface SheetProps {
 }
 
 const ANIMATION = { duration: motion.sheetMs };
+const HANDLE_HEIGHT = 20;
 
 // The library's own handle and background announce themselves as sliders.
 function Handle(): ReactNode {
@@ -38,10 +39,16 @@ function Background({ style }: ViewProps): ReactNode {
 }
 
 function Panel({ title, onClose, children, footer, pinned }: SheetProps): ReactNode {
+  const [contentHeight, setContentHeight] = useState<number>(sizes.touch);
   const [footerHeight, setFooterHeight] = useState(0);
+  const height = Math.ceil(HANDLE_HEIGHT + contentHeight + (footer ? footerHeight : 0));
+  const snapPoints = useMemo(() => [height], [height]);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <BottomSheet
+      // The library's own sizing would leave the footer out. It caps this height at the screen's.
+      enableDynamicSizing={false}
+      snapPoints={snapPoints}
       topInset={top + space.xl}
       enablePanDownToClose={!pinned}
       enableContentPanningGesture={false}
@@ -57,9 +64,9 @@ function Panel({ title, onClose, children, footer, pinned }: SheetProps): ReactN
       accessibilityLabel={null}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        {/* The sheet takes its height from this content alone, so the footer's is added to it. */}
         <View
-          style={[styles.content, { paddingBottom: footer ? footerHeight + space.sm : bottom + space.xl }]}
+          onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+          style={[styles.content, { paddingBottom: footer ? space.sm : bottom + space.xl }]}
         >
           <Row style={styles.header}>
             <Text variant="heading" role="heading" aria-level={2} grow>
@@ -102,7 +109,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: corners.card,
     borderTopRightRadius: corners.card,
   },
-  handleArea: { alignItems: 'center', paddingVertical: space.sm },
+  handleArea: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handle: { width: 36, height: 4, borderRadius: corners.full, backgroundColor: colors.line },
   content: { paddingHorizontal: space.edge, gap: space.md },
   footer: { paddingHorizontal: space.edge, paddingTop: space.sm, gap: space.sm },
