@@ -9,6 +9,7 @@ import type {
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useBoard } from '../contexts/BoardContext';
 import { api } from './client';
+import { createRecord } from './create-record';
 import { keyOf, useChange, useResource, withItem, type Change, type EditCache } from './server-data';
 
 const listPath = (orgId: string): string => `/orgs/${orgId}/events`;
@@ -34,7 +35,9 @@ function showResult(event: PlannedEvent, edit: EditCache): void {
 
 export function useCreateEvent(): Change<NewEvent, PlannedEvent> {
   const { org } = useBoard();
-  return useChange((event: NewEvent) => api.post<PlannedEvent>(listPath(org.id), event), { showResult });
+  return useChange((event: NewEvent) => createRecord<PlannedEvent>(listPath(org.id), event, eventPath), {
+    showResult,
+  });
 }
 
 export function useEditEvent(): Change<{ id: string; changes: EventChanges }, PlannedEvent> {
@@ -67,6 +70,10 @@ export function useDeleteEvent(event: PlannedEvent): Change<void> {
     showResult: (_, edit) =>
       edit<PlannedEvent[]>(listPath(event.orgId), (events) => events.filter(({ id }) => id !== event.id)),
   });
+}
+
+export function fetchEvent(eventId: string): Promise<PlannedEvent> {
+  return api.get(eventPath(eventId));
 }
 
 export function previewEdit(eventId: string, changes: EventChanges): Promise<EditPreview> {

@@ -8,6 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api } from './client';
+import { createRecord } from './create-record';
 
 const REFRESH_MS = 20_000;
 
@@ -97,6 +98,13 @@ export function withItem<Item extends { id: string }>(items: Item[], saved: Item
     : [...items, saved];
 }
 
+export function useRemoveSeveral(path: string): Change<string[]> {
+  return useChange((ids: string[]) => api.post(`${path}/delete`, { ids }), {
+    showResult: (_, edit, ids) =>
+      edit<{ id: string }[]>(path, (items) => items.filter(({ id }) => !ids.includes(id))),
+  });
+}
+
 /** Create, PATCH and DELETE for the list at a path. */
 export function useListChanges<Item extends { id: string }, New extends object, Changes extends object>(
   path: string,
@@ -104,7 +112,7 @@ export function useListChanges<Item extends { id: string }, New extends object, 
   const showResult = (saved: Item, edit: EditCache): void =>
     edit<Item[]>(path, (items) => withItem(items, saved));
   return {
-    add: useChange((item: New) => api.post<Item>(path, item), { showResult }),
+    add: useChange((item: New) => createRecord<Item>(path, item), { showResult }),
     update: useChange(({ id, changes }) => api.patch<Item>(`${path}/${id}`, changes), { showResult }),
     remove: useChange((id: string) => api.delete(`${path}/${id}`), {
       showResult: (_, edit, id) => edit<Item[]>(path, (items) => items.filter((item) => item.id !== id)),

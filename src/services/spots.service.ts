@@ -1,7 +1,7 @@
-import type { Spot, SpotChanges, SpotGrid } from '@bunting/core';
+import type { JobChange, Spot, SpotChanges, SpotGrid } from '@bunting/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { api } from './client';
-import { useChange, useListChanges, useResource, type Change, type ListChanges } from './server-data';
+import { useChange, useListChanges, useRemoveSeveral, useResource, type Change } from './server-data';
 
 const spotsPath = (eventId: string): string => `/events/${eventId}/spots`;
 
@@ -9,8 +9,16 @@ export function useSpots(eventId: string): UseQueryResult<Spot[]> {
   return useResource(spotsPath(eventId));
 }
 
-export function useSpotChanges(eventId: string): Omit<ListChanges<Spot, never, SpotChanges>, 'add'> {
-  return useListChanges(spotsPath(eventId));
+export function useChangeSpot(eventId: string): Change<{ id: string; changes: SpotChanges }> {
+  return useListChanges<Spot, never, SpotChanges>(spotsPath(eventId)).update;
+}
+
+export function useChangeJob(eventId: string): Change<JobChange> {
+  return useChange((change: JobChange) => api.patch(spotsPath(eventId), change));
+}
+
+export function useDeleteSpots(eventId: string): Change<string[]> {
+  return useRemoveSeveral(spotsPath(eventId));
 }
 
 export function useAddSpots(eventId: string): Change<SpotGrid> {

@@ -6,6 +6,7 @@ import { showInMyStuff } from './my-stuff.service';
 import {
   useChange,
   useListChanges,
+  useRemoveSeveral,
   useResource,
   withItem,
   type Change,
@@ -69,10 +70,7 @@ export function useChangeTasks(eventId: string): Change<{ ids: string[]; changes
 }
 
 export function useDeleteTasks(eventId: string): Change<string[]> {
-  const path = tasksPath(eventId);
-  return useChange((ids: string[]) => api.post(`${path}/delete`, { ids }), {
-    showResult: (_, edit, ids) => edit<Task[]>(path, (tasks) => tasks.filter(({ id }) => !ids.includes(id))),
-  });
+  return useRemoveSeveral(tasksPath(eventId));
 }
 
 export function usePastePlan(eventId: string): Change<{ id: string; text: string }> {

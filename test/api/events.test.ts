@@ -46,6 +46,8 @@ test('a new date moves spots by calendar days, with their signups, and open due 
 
   expect(await board.editor.post(`${event.path}/edit-preview`, A_WEEK_LATER)).toEqual({
     spotsMoved: 3,
+    spotsLeftOutside: 0,
+    landsInPast: false,
     dueDatesMoved: 1,
     membersTold: 2,
     volunteersTold: 1,
@@ -83,6 +85,18 @@ test.for([
     ]);
   },
 );
+
+test("a preview warns of a date in the past, and of spots left outside the event's hours", async ({
+  board,
+  event,
+}) => {
+  await event.addSpot();
+  const preview = await board.editor.post(
+    `${event.path}/edit-preview`,
+    at('2027-01-15T10:00', '2027-01-15T13:00'),
+  );
+  expect(preview).toMatchObject({ landsInPast: true, spotsLeftOutside: 1 });
+});
 
 test('a spot moved into the hour that the clocks skip keeps its length', async ({ board }) => {
   const event = await board.addEvent(at('2027-03-07T14:00', '2027-03-07T18:00'));

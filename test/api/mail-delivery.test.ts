@@ -162,3 +162,32 @@ test('cancelling neither waits for a reminder that is being sent, nor lets it go
     'Shift cancelled',
   ]);
 });
+
+test("a message that is rejected for its content doesn't hold up its recipient's later mail", async ({
+  bunting,
+  board,
+  event,
+  spot,
+}) => {
+  await event.signUp(PAT, spot);
+  bunting.inbox.answers.data = '554 5.7.1 Message rejected as spam';
+  await board.editor.post(`${event.path}/announcements`, { subject: 'Free prizes', body: 'Win!' });
+  await bunting.deliverMail();
+  bunting.inbox.comeBack();
+  await board.editor.delete(event.path);
+  expect((await bunting.mailTo(PAT)).at(-1).subject).toMatch(/^Event cancelled/);
+});
+
+test('a mistyped address gets none of the mail that was waiting when it was corrected', async ({
+  bunting,
+  board,
+  event,
+  spot,
+}) => {
+  bunting.inbox.goDown();
+  const { id } = await event.signUp('pta@example.org', spot);
+  await board.editor.post(`${event.path}/announcements`, { subject: 'Gate code', body: '1234' });
+  await board.editor.patch(`${event.path}/signups/${id}`, { email: PAT });
+  await bunting.endMailOutage();
+  expect([bunting.inbox.to('pta@example.org').length, bunting.inbox.to(PAT).length]).toEqual([0, 1]);
+});

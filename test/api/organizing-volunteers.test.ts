@@ -154,3 +154,46 @@ test('an announcement goes once to each confirmed address, and is listed', async
     { sentBy: board.admin.id, sentLocal: '2027-10-01T12:00', recipientCount: 2 },
   ]);
 });
+
+test("a job's shifts are changed and deleted together, with one email for each address", async ({
+  bunting,
+  board,
+  event,
+  spot,
+}) => {
+  const later = await event.addSpot({ startsLocal: '2027-10-30T15:00', endsLocal: '2027-10-30T16:00' });
+  await event.signUp(PAT, [spot, later]);
+  const ids = [spot.id, later.id];
+  expect(await board.editor.patch(`${event.path}/spots`, { ids, changes: { needed: 4 } })).toMatchObject([
+    { needed: 4, startsLocal: spot.startsLocal },
+    { needed: 4, startsLocal: later.startsLocal },
+  ]);
+  await board.editor.post(`${event.path}/spots/delete`, { ids });
+  expect(await subjectsTo(bunting, PAT)).toEqual(["You're signed up", 'Shift cancelled']);
+});
+
+test('correcting who a volunteer is holds for all that they booked together', async ({
+  bunting,
+  board,
+  event,
+  spot,
+}) => {
+  await event.signUp('pta@example.org', [spot, await event.addSpot()]);
+  const person = { name: 'Patricia', email: PAT, language: 'es' };
+  await board.editor.patch(`${event.path}/signups/${(await event.list('signups'))[1].id}`, person);
+  expect(await event.list('signups')).toMatchObject([person, person]);
+  expect((await bunting.mailTo(PAT))[0].text).toContain('Ya se inscribió, Patricia');
+});
+
+test('a shift that is over stays on the roster, and is not confirmed again', async ({
+  bunting,
+  board,
+  event,
+  spot,
+}) => {
+  const { id, token } = await event.signUp('pta@example.org', spot);
+  bunting.clock.set('2027-11-30T12:00');
+  expect(await bunting.visitor.post(`/cancel/${token}`)).toContain('This shift is over');
+  await board.editor.patch(`${event.path}/signups/${id}`, { email: PAT });
+  expect(await bunting.mailTo(PAT)).toEqual([]);
+});

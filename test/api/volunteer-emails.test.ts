@@ -174,3 +174,23 @@ test("the event's contact hears of a drop-out within 48 hours of the shift, and 
     },
   ]);
 });
+
+test('a late swap is a drop-out too, and the contact gets at most 10 such emails an hour', async ({
+  bunting,
+  board,
+  event,
+  spot,
+}) => {
+  const other = await event.addSpot();
+  const { token } = await event.signUp(PAT, spot);
+  bunting.clock.set('2027-10-30T09:00');
+  for (let turn = 0; turn < 12; turn++)
+    await bunting.visitor.post(`/change/${token}`, { spotId: [other, spot][turn % 2].id });
+  const alerts = (await bunting.mailTo(board.editor.email)).filter(({ subject }) =>
+    subject.includes('needs someone'),
+  );
+  expect(alerts.map(({ text }) => text.includes('pause these emails'))).toEqual([
+    ...Array(9).fill(false),
+    true,
+  ]);
+});

@@ -72,6 +72,7 @@ test('a new date for an ended event asks whether to postpone or repeat it', asyn
   await expect(button(page, 'Postpone it')).toBeVisible();
   await button(page, 'Repeat it').click();
   await expect(page.getByText('Sat, Oct 28 · 2–6 PM · Gym')).toBeVisible();
+  expect(await bunting.sql('select from notifications')).toEqual([]);
   expect(await board.editor.get(`${board.path}/events`)).toMatchObject([
     { startsLocal: '2027-10-30T14:00', location: 'Blacktop' },
     { sourceEventId: event.id },
@@ -90,4 +91,44 @@ test('deleting names what will go and who will be emailed', async ({ page, board
   await expectAccessible(page);
   await button(question, 'Delete event').click();
   await expect(page.getByText('No events yet – create your first event.')).toBeVisible();
+});
+
+test("a new end time doesn't undo another member's new date", async ({ page, board, event, openApp }) => {
+  await openApp(board.editor, `${event.path}/plan`);
+  await openMenuItem(page, 'Edit or postpone');
+  await page.getByLabel('Until').fill('19:00');
+  await board.admin.patch(event.path, { startsLocal: '2027-11-06T14:00', endsLocal: '2027-11-06T18:00' });
+  await button(page, 'Save').click();
+  await expect(sheet(page, 'Save this change?')).toContainText(
+    'The new time is Saturday, November 6, 2027, 2–7 PM.',
+  );
+});
+
+test('a form that is edited after a save went unanswered makes one event, as edited', async ({
+  page,
+  board,
+  openApp,
+}) => {
+  await openApp(board.editor);
+  await button(page, 'New event').click();
+  await page.getByLabel('Title').fill('Bake Sale');
+  await page.getByLabel('Date').fill('2027-12-10');
+  await page.route('**/orgs/*/events', (route) => route.fetch().then(() => route.abort()));
+  await button(page, 'Create event').click();
+  await expect(page.getByRole('alert')).toContainText("We couldn't reach Bunting.");
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.getByLabel('Title').fill('Winter Bake Sale');
+  await button(page, 'Create event').click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Winter Bake Sale');
+  expect(await board.editor.get(`${board.path}/events`)).toHaveLength(1);
+});
+
+test("the browser's Back button asks before it drops typed text", async ({ page, board, event, openApp }) => {
+  await openApp(board.editor);
+  await button(page, new RegExp(event.title)).click();
+  await openMenuItem(page, 'Edit or postpone');
+  await page.getByLabel('Description').fill('Games and food');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(page.getByLabel('Description')).toHaveValue('Games and food');
 });

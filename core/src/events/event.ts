@@ -58,11 +58,20 @@ export const eventChangesSchema = editable.partial().extend({
 });
 export type EventChanges = z.infer<typeof eventChangesSchema>;
 
-export const repeatSchema = z.object({ ...ownIdShape, date: dateField, title: titleField.optional() });
+export const repeatSchema = z.object({
+  ...ownIdShape,
+  date: dateField,
+  title: titleField.optional(),
+  /** Made to the copy before anyone sees it, so they tell nobody. */
+  changes: eventChangesSchema.optional(),
+});
 export type Repeat = z.infer<typeof repeatSchema>;
 
 export const editPreviewSchema = z.object({
   spotsMoved: z.number(),
+  /** Spots that overlapped the event's hours, and no longer would. */
+  spotsLeftOutside: z.number(),
+  landsInPast: z.boolean(),
   dueDatesMoved: z.number(),
   membersTold: z.number(),
   volunteersTold: z.number(),

@@ -18,6 +18,8 @@ export const SIGNUP_STATUSES = ['confirmed', 'cancelled'] as const;
 export const signupSchema = z.object({
   id: z.string(),
   spotId: z.string(),
+  /** Shared by the signups that were booked together. */
+  submissionId: z.string(),
   name: z.string(),
   email: z.string(),
   phone: z.string().nullable(),

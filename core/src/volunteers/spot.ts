@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { idField, localTimeField, ownIdShape, paragraphs, timeSpanShape, titleField } from '../fields';
+import {
+  chosenIdsSchema,
+  idField,
+  localTimeField,
+  ownIdShape,
+  paragraphs,
+  timeSpanShape,
+  titleField,
+} from '../fields';
 import { LIMITS } from '../limits';
 
 export const spotSchema = z.object({
@@ -48,6 +56,11 @@ export const newSpotSchema = editable.extend(ownIdShape);
 
 export const spotChangesSchema = editable.partial();
 export type SpotChanges = z.infer<typeof spotChangesSchema>;
+
+export const jobChangeSchema = chosenIdsSchema.extend({
+  changes: spotChangesSchema.omit({ startsLocal: true, endsLocal: true }),
+});
+export type JobChange = z.infer<typeof jobChangeSchema>;
 
 export const qrCodeSchema = z.object({ url: z.string(), svg: z.string() });
 export type QrCode = z.infer<typeof qrCodeSchema>;

@@ -27,7 +27,7 @@ export async function sendCode(work: Work, email: string, pendingGroup?: Pending
     throw new Refusal(
       429,
       'too_many_codes',
-      `We've sent ${CODES_PER_HOUR} codes to this address in the last hour. Use the newest, or try again later.`,
+      `We've sent ${CODES_PER_HOUR} codes to this address in the last hour. Enter the newest under "I already have a code", or try again later.`,
     );
   }
   await spendQuota(work, requests);

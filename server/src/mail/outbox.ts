@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { STUCK_MAIL_MINUTES } from '@bunting/core';
 import { addHours } from 'date-fns/addHours';
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, lte, notExists, sql } from 'drizzle-orm';
+import { and, eq, lte, notExists, sql, type SQL } from 'drizzle-orm';
 import type { Queries } from '../db/database';
 import { isAmong } from '../db/is-among';
 import { emailWithdrawals, outbox } from '../db/schema';
@@ -48,21 +48,23 @@ export async function queueEmails(work: Work, emails: Email[]): Promise<void> {
   work.afterCommit(work.wakeMailSender);
 }
 
-/** Stops those of these emails that have not gone yet, and gives their ids. */
-export async function withdrawEmails({ tx }: Work, emailIds: (string | null)[]): Promise<string[]> {
-  const ids = emailIds.filter((id) => id !== null);
-  if (ids.length === 0) return [];
+async function withdraw({ tx }: Work, which: SQL | undefined): Promise<string[]> {
   const withdrawn = await tx
     .insert(emailWithdrawals)
-    .select(
-      tx
-        .select({ emailId: outbox.id })
-        .from(outbox)
-        .where(and(isAmong(outbox.id, ids), isWaiting)),
-    )
+    .select(tx.select({ emailId: outbox.id }).from(outbox).where(and(which, isWaiting)))
     .onConflictDoNothing()
     .returning();
   return withdrawn.map(({ emailId }) => emailId);
+}
+
+/** Stops those of these emails that have not gone yet, and gives their ids. */
+export async function withdrawEmails(work: Work, emailIds: (string | null)[]): Promise<string[]> {
+  const ids = emailIds.filter((id) => id !== null);
+  return ids.length === 0 ? [] : withdraw(work, isAmong(outbox.id, ids));
+}
+
+export async function withdrawTopic(work: Work, topic: string, recipients: string[]): Promise<void> {
+  await withdraw(work, and(eq(outbox.topic, topic), isAmong(outbox.recipient, recipients)));
 }
 
 export const forgetHeededWithdrawals: Sweep = (transact) =>

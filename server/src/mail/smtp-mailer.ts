@@ -2,7 +2,7 @@ import nodemailer from 'nodemailer';
 import { calendarFile, calendarMime } from '../documents/calendar-file';
 import { emailAsHtml } from './html-layout';
 import type { Mailer } from './mailer';
-import { isRecipientRefused } from './smtp-refusal';
+import { isRefusedForGood } from './smtp-refusal';
 import { emailAsText } from './text-layout';
 
 export const SMTP_CONNECTIONS = 5;
@@ -42,7 +42,7 @@ export function createSmtpMailer(url: string, fromAddress: string): Mailer {
         });
         return 'sent';
       } catch (error) {
-        if (isRecipientRefused(error, recipient)) return 'refused';
+        if (isRefusedForGood(error, recipient)) return 'refused';
         throw error;
       }
     },

@@ -169,9 +169,14 @@ export const selfServiceRoutes: Routes = async (app) => {
     { config, schema: { summary: 'Cancel a shift', params: tokenParams } },
     async (request, reply) => {
       const { token } = request.params;
-      await app.transact(async (work) =>
-        cancelSignup(work, await lockShift(work.tx, withToken(token), 'share'), 'volunteer'),
-      );
+      try {
+        await app.transact(async (work) =>
+          cancelSignup(work, await lockShift(work.tx, withToken(token), 'share'), 'volunteer'),
+        );
+      } catch (error) {
+        // The page itself says that the shift is over.
+        if (wantsJson(request) || !(error instanceof SignupRefusal)) throw error;
+      }
       return wantsJson(request) ? { status: 'cancelled' } : sendPage(reply, cancelPage(await visit(token)));
     },
   );

@@ -118,8 +118,8 @@ export const signupRoutes: Routes = async (app) => {
     },
   );
 
-  // After a refusal these stand in the address bar, from where they get reopened and passed on.
-  for (const form of ['signups', 'my-signups']) {
+  // The link gets passed on with a closing slash, or as it stands in the address bar after a refusal.
+  for (const form of ['', 'signups', 'my-signups']) {
     app.get(
       `/public/:slug/${form}`,
       { config: { access: 'anyone' }, schema: { hide: true, params: slugParams } },

@@ -16,3 +16,7 @@ export function toSpan({ startsLocal, endsLocal }: LocalSpan, zone: string): Spa
 export function spanAfter(span: Span, move: Move, zone: string): Span {
   return toSpan(moveSpan(toLocalSpan(span, zone), move), zone);
 }
+
+export function overlap(one: Span, other: Span): boolean {
+  return one.startsAt < other.endsAt && other.startsAt < one.endsAt;
+}

@@ -5,6 +5,7 @@ import { confirm, type Confirmation } from '../overlays/dialogs';
 import { Sheet, type SheetProps } from '../overlays/Sheet';
 import { SubmitButton } from './SubmitButton';
 import type { Form } from './use-form';
+import { useLeaveGuard } from './use-leave-guard';
 
 /** A button under the form that asks, says what will go, and then removes the record. */
 interface Removal extends Pick<Confirmation, 'title' | 'message'> {
@@ -41,6 +42,8 @@ export function FormSheet<Typed extends FieldValues>({
       }));
     if (mayClose) onClose();
   }
+
+  useLeaveGuard(isDirty, close);
 
   async function remove({ label, run, ...question }: Removal): Promise<void> {
     if (!(await confirm({ ...question, confirmLabel: label, destroys: true }))) return;

@@ -34,7 +34,18 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
       title="Bunting"
       lead="Plan your school's events together, and fill every volunteer spot from one link."
       footer={
-        <Button variant="link" label="Start a new group" onPress={() => navigation.navigate('StartGroup')} />
+        <>
+          <Button
+            variant="link"
+            label="I already have a code"
+            onPress={form.handleSubmit(({ email }) => setSentTo(String(email)))}
+          />
+          <Button
+            variant="link"
+            label="Start a new group"
+            onPress={() => navigation.navigate('StartGroup')}
+          />
+        </>
       }
     >
       <TextField

@@ -78,7 +78,9 @@ export const ROUTE_RULES = {
   'POST /events/:eventId/spots': [EDITORS, SPOT],
   'POST /events/:eventId/spots/grid': [EDITORS, { ...SPOT, jobs: ['Tickets'], shiftMinutes: 30 }],
   'PATCH /events/:eventId/spots/:itemId': [EDITORS, SPOT],
+  'PATCH /events/:eventId/spots': [EDITORS, { ids: [idOf('spots')], changes: { title: 'Tickets' } }],
   'DELETE /events/:eventId/spots/:itemId': [EDITORS],
+  'POST /events/:eventId/spots/delete': [EDITORS, { ids: [idOf('spots')] }],
 
   'GET /events/:eventId/signups': [MEMBERS],
   'POST /events/:eventId/signups': [EDITORS, { ...VOLUNTEER, spotId }],

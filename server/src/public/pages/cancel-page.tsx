@@ -23,6 +23,14 @@ export function cancelPage(visit: Visit): VNode {
     );
   }
 
+  if (shift.spot.endsAt <= visit.now) {
+    return (
+      <PrivatePage visit={visit} page="cancel" title={words.cancel.tooLate}>
+        <MySignupsLink shift={shift} label={words.mine.back} />
+      </PrivatePage>
+    );
+  }
+
   return (
     <PrivatePage visit={visit} page="cancel" title={words.cancel.title}>
       <div class="card">

@@ -75,9 +75,10 @@ export function RefusalNotice({
   const words = catalogs[language].refusals[reason];
   return (
     <Notice title={words.title(shortages[0]?.remaining ?? 0)} bad={reason !== 'already_signed_up'}>
-      {shortages.map(({ spot }) => (
+      {shortages.map(({ spot, remaining }) => (
         <p>
           {spot.title}, {formatWhen(toLocalSpan(spot, zone), { language })}
+          {reason === 'spot_full' && remaining > 0 && ` (${catalogs[language].event.placesLeft(remaining)})`}
         </p>
       ))}
       <p>{next ?? words.next}</p>

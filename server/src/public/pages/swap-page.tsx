@@ -12,14 +12,14 @@ import { SpotPicker } from './spot-picker';
 
 export function swapPage(visit: Visit, spots: PublicSpot[], setback?: Setback): VNode {
   const { event, shift, submission, now } = visit;
-  if (shift.status === 'cancelled') return cancelPage(visit);
+  if (shift.status === 'cancelled' || shift.spot.endsAt <= now) return cancelPage(visit);
 
   const { language } = shift;
   const words = catalogs[language];
-  const maySwap = event.signupsOpen && shift.spot.endsAt > now;
+
   const held = new Set(submission.map(({ spotId }) => spotId));
   const choices = spots.filter(
-    (spot) => maySwap && isPickable(spot) && spot.remaining >= shift.places && !held.has(spot.id),
+    (spot) => event.signupsOpen && isPickable(spot) && spot.remaining >= shift.places && !held.has(spot.id),
   );
 
   return (

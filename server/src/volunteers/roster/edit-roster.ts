@@ -27,11 +27,14 @@ export async function changeVolunteer(
   work: Work,
   eventId: string,
   signupId: string,
-  { email, spotId, places, ...details }: SignupChanges,
+  { email, spotId, places, comment, ...person }: SignupChanges,
 ): Promise<void> {
   const current = (): Promise<LockedShift> => lockShift(work.tx, onRoster(eventId, signupId), 'update');
-  await current();
-  if (hasChanges(details)) await work.tx.update(signups).set(details).where(eq(signups.id, signupId));
+  const { submissionId } = (await current()).shift;
+  // Shifts that were booked together are one person's, so who that is changes for all of them.
+  if (hasChanges(person))
+    await work.tx.update(signups).set(person).where(eq(signups.submissionId, submissionId));
+  if (comment !== undefined) await work.tx.update(signups).set({ comment }).where(eq(signups.id, signupId));
   // The address comes first, so that news of a move reaches the right person.
   if (email) await correctAddress(work, await current(), email);
   if (spotId || places) await moveSignup(work, await current(), { by: 'organizer', spotId, places });

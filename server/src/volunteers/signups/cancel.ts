@@ -1,30 +1,27 @@
-import { addHours } from 'date-fns/addHours';
 import { and, eq } from 'drizzle-orm';
 import { idsOf, isAmong } from '../../db/is-among';
 import { signups } from '../../db/schema';
 import { lockEvent } from '../../events/lock-event';
 import { notFound } from '../../http/refusal';
-import { queueEmails, withdrawEmails } from '../../mail/outbox';
+import { withdrawEmails } from '../../mail/outbox';
 import type { Work } from '../../parts';
-import { dropOutEmail } from '../emails/drop-out';
 import { withdrawReminders } from '../reminders/withdraw';
 import { confirmedShifts, isConfirmed } from '../shifts';
 import { tellOfCancellations } from '../tell-of-cancellations';
+import { tellOfDropOut } from '../tell-of-drop-out';
+import { forgetAddresses } from './forget-addresses';
 import type { LockedShift } from './lock-shift';
+import { SignupRefusal } from './refusals';
 import type { Booker } from './take-places';
-
-const LATE_HOURS = 48;
 
 /** Frees the places. Doing it again does nothing more. */
 export async function cancelSignup(work: Work, { event, shift }: LockedShift, by: Booker): Promise<void> {
   if (shift.status === 'cancelled') return;
+  if (by === 'volunteer' && shift.spot.endsAt <= work.now) throw new SignupRefusal('shift_gone');
   await work.tx.update(signups).set({ status: 'cancelled' }).where(eq(signups.id, shift.id));
   await tellOfCancellations(work, event, [shift], by);
 
-  const { startsAt, endsAt } = shift.spot;
-  if (by === 'volunteer' && startsAt <= addHours(work.now, LATE_HOURS) && endsAt > work.now) {
-    await queueEmails(work, [dropOutEmail(work, event, shift)]);
-  }
+  if (by === 'volunteer') await tellOfDropOut(work, event, shift);
 }
 
 /** Deletes junk signups for good, and mails nobody. */
@@ -35,6 +32,11 @@ export async function discardSignups(work: Work, eventId: string, signupIds: str
   if (junk.length < new Set(signupIds).size) throw notFound('signup');
   await tx.delete(signups).where(isAmong(signups.id, idsOf(junk)));
   await withdrawReminders(work, junk);
+  await forgetAddresses(
+    work,
+    eventId,
+    junk.map(({ email }) => email),
+  );
 
   const confirmations = junk.map(({ confirmationEmailId }) => confirmationEmailId);
   const stillOwed = await tx

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { signups } from '../../db/schema';
 import type { Work } from '../../parts';
 import { tellOfChanges } from '../tell-of-changes';
+import { tellOfDropOut } from '../tell-of-drop-out';
 import type { LockedShift } from './lock-shift';
 import { takePlaces, type Booker } from './take-places';
 
@@ -28,6 +29,7 @@ export async function moveSignup(
         event: { before: event, after: event },
         shifts: [{ before: shift, after: { ...shift, spotId, spot, places } }],
       });
+      if (by === 'volunteer') await tellOfDropOut(work, event, shift);
     },
   );
 }

@@ -8,18 +8,22 @@ import { queueEmails, withdrawEmails } from '../../mail/outbox';
 import type { Work } from '../../parts';
 import { confirmationEmail } from '../emails/confirmation';
 import { NOT_REMINDED, retryFailedReminders, withdrawReminders } from '../reminders/withdraw';
-import { confirmedShifts, readShifts } from '../shifts';
+import { confirmedShifts, notYetOver, readShifts } from '../shifts';
+import { forgetAddresses } from './forget-addresses';
 import type { LockedShift } from './lock-shift';
 import { SignupRefusal } from './refusals';
 
 /** Sends the confirmation again, as things stand now. A reminder that didn't arrive gets another try too. */
 export async function reconfirm(work: Work, { event, shift }: LockedShift): Promise<void> {
   const ofSubmission = eq(signups.submissionId, shift.submissionId);
+  const [first, ...rest] = notYetOver(await confirmedShifts(work.tx, event.id, ofSubmission), work.now);
+  if (!first) return;
+
+  const id = randomUUID();
   await withdrawEmails(work, [shift.confirmationEmailId]);
-  await work.tx.update(signups).set({ confirmationEmailId: randomUUID() }).where(ofSubmission);
+  await work.tx.update(signups).set({ confirmationEmailId: id }).where(ofSubmission);
   await retryFailedReminders(work, ofSubmission);
-  const [first, ...rest] = await confirmedShifts(work.tx, event.id, ofSubmission);
-  if (first) await queueEmails(work, [confirmationEmail(work, event, [first, ...rest])]);
+  await queueEmails(work, [{ ...confirmationEmail(work, event, [first, ...rest]), id }]);
 }
 
 /** The old address may be a stranger's, so every link that was sent to it dies. */
@@ -48,5 +52,6 @@ export async function correctAddress(
       calendarSequence: sql`${signups.calendarSequence} + 1`,
     })
     .where(ofSubmission);
+  await forgetAddresses(work, event.id, [shift.email]);
   await reconfirm(work, { event, shift });
 }

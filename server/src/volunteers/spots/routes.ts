@@ -1,7 +1,15 @@
-import { newSpotSchema, spotChangesSchema, spotGridSchema, spotSchema } from '@bunting/core';
+import {
+  chosenIdsSchema,
+  jobChangeSchema,
+  newSpotSchema,
+  spotChangesSchema,
+  spotGridSchema,
+  spotSchema,
+} from '@bunting/core';
+import { found } from '../../http/refusal';
 import { eventItemParams, eventParams, type Routes } from '../../http/routes';
 import { readSpots } from './read-spots';
-import { changeSpot, createSpots, deleteSpot } from './spots';
+import { changeSpots, createSpots, deleteSpots } from './spots';
 
 export const spotRoutes: Routes = async (app) => {
   app.get(
@@ -62,7 +70,38 @@ export const spotRoutes: Routes = async (app) => {
         response: { 200: spotSchema },
       },
     },
-    ({ params, body }) => app.transact((work) => changeSpot(work, params.eventId, params.itemId, body)),
+    async ({ params, body }) =>
+      found(await app.transact((work) => changeSpots(work, params.eventId, [params.itemId], body)), 'spot'),
+  );
+
+  app.patch(
+    '/events/:eventId/spots',
+    {
+      config: { access: 'editPlans' },
+      schema: {
+        summary: 'Make one change to several spots, other than their times',
+        params: eventParams,
+        body: jobChangeSchema,
+        response: { 200: spotSchema.array() },
+      },
+    },
+    ({ params, body }) => app.transact((work) => changeSpots(work, params.eventId, body.ids, body.changes)),
+  );
+
+  app.post(
+    '/events/:eventId/spots/delete',
+    {
+      config: { access: 'editPlans' },
+      schema: {
+        summary: 'Delete several spots, and email their volunteers',
+        params: eventParams,
+        body: chosenIdsSchema,
+      },
+    },
+    async ({ params, body }, reply) => {
+      await app.transact((work) => deleteSpots(work, params.eventId, body.ids));
+      return reply.status(204).send();
+    },
   );
 
   app.delete(
@@ -72,7 +111,7 @@ export const spotRoutes: Routes = async (app) => {
       schema: { summary: 'Delete a spot, and email its volunteers', params: eventItemParams },
     },
     async ({ params }, reply) => {
-      await app.transact((work) => deleteSpot(work, params.eventId, params.itemId));
+      await app.transact((work) => deleteSpots(work, params.eventId, [params.itemId]));
       return reply.status(204).send();
     },
   );

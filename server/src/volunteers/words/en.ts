@@ -147,6 +147,7 @@ export const en = {
     title: 'Cancel this shift?',
     submit: 'Cancel this shift',
     keep: 'Keep my shift',
+    tooLate: 'This shift is over',
     done: 'Your signup is cancelled',
     thanks: "You've been removed from this shift. Thanks for letting us know.",
   },

@@ -149,6 +149,7 @@ export const es: Catalog = {
     title: '¿Cancelar este turno?',
     submit: 'Cancelar este turno',
     keep: 'Conservar mi turno',
+    tooLate: 'Este turno ya terminó',
     done: 'Su inscripción se canceló',
     thanks: 'Ya no está en este turno. Gracias por avisarnos.',
   },

@@ -16,7 +16,7 @@ import { requireContact } from '../../events/require-contact';
 import { listMembers } from '../../orgs/members';
 import type { Push, Work } from '../../parts';
 import { countOpenDueDates, moveOpenDueDates } from '../../plan/carry-plan';
-import { toSpan } from '../../time/spans';
+import { overlap, toSpan } from '../../time/spans';
 import { toLocalSpan } from '../../time/zones';
 import { shiftsToTell, wasRelocated, wasRetimed, type ShiftChanges } from '../../volunteers/shift-changes';
 import { confirmedShifts } from '../../volunteers/shifts';
@@ -79,8 +79,15 @@ export async function previewEdit(
   changes: EventChanges,
 ): Promise<EditPreview> {
   const edit = await workOutEdit(work, caller, await readEvent(work.tx, eventId), changes);
+  const { before, after } = edit.event;
+  const spots = await spotsAfter(work.tx, before, { days: 0, minutes: 0 });
+  const movedById = new Map(edit.movedSpots.map((spot) => [spot.id, spot]));
   return {
     spotsMoved: edit.movedSpots.length,
+    spotsLeftOutside: spots.filter(
+      (spot) => overlap(spot, before) && !overlap(movedById.get(spot.id) ?? spot, after),
+    ).length,
+    landsInPast: wasRetimed(edit.event) && after.endsAt <= work.now,
     dueDatesMoved: edit.dueDatesMoveByDays === 0 ? 0 : await countOpenDueDates(work.tx, eventId),
     membersTold: edit.memberIdsToTell.length,
     volunteersTold: countAddresses(shiftsToTell(edit, work.now).map(({ after }) => after)),
@@ -95,12 +102,13 @@ function changePush(event: HostedEvent): Omit<Push, 'memberId'> {
   };
 }
 
-export async function editEvent(
+/** All of an edit but telling the board. */
+export async function applyEdit(
   work: Work,
   caller: Caller,
   eventId: string,
   changes: EventChanges,
-): Promise<void> {
+): Promise<Edit> {
   const { tx } = work;
   const before = await lockEvent(tx, eventId, 'update');
   if (changes.contactId) await requireContact(tx, before.orgId, changes.contactId);
@@ -112,7 +120,17 @@ export async function editEvent(
 
   const after = await readEvent(tx, eventId);
   await tellOfChanges(work, { event: { before, after }, shifts: edit.shifts });
-  const push = changePush(after);
+  return edit;
+}
+
+export async function editEvent(
+  work: Work,
+  caller: Caller,
+  eventId: string,
+  changes: EventChanges,
+): Promise<void> {
+  const edit = await applyEdit(work, caller, eventId, changes);
+  const push = changePush(edit.event.after);
   await work.push.send(
     work,
     edit.memberIdsToTell.map((memberId) => ({ ...push, memberId })),

@@ -10,14 +10,16 @@ import type { Work } from '../../parts';
 import { copyPlan } from '../../plan/carry-plan';
 import { toLocalSpan } from '../../time/zones';
 import { copySpots, spotsAfter } from '../../volunteers/spots/carry-spots';
+import { applyEdit } from './edit-event';
 
 /** Copies what is worth doing again to a new date, and leaves behind who did it and what it cost. */
 export async function repeatEvent(
-  { tx }: Work,
+  work: Work,
   caller: Caller,
   sourceId: string,
   repeat: Repeat,
 ): Promise<string> {
+  const { tx } = work;
   const source = await lockEvent(tx, sourceId, 'share');
   return createOnce(
     tx,
@@ -37,6 +39,7 @@ export async function repeatEvent(
       const copiedAreaIds = await copyPlan(tx, sourceId, id, move.days);
       await copySpots(tx, await spotsAfter(tx, source, move), id, copiedAreaIds);
       await copyShoppingList(tx, sourceId, id);
+      if (repeat.changes) await applyEdit(work, caller, id, repeat.changes);
     },
   );
 }

@@ -10,7 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { CheckRow, FormSheet, Notice, useForm } from '../../../components';
 import { useOpenEvent } from '../../../navigation/use-open-event';
-import { previewEdit, useEditEvent, useRepeatEvent } from '../../../services/events.service';
+import { fetchEvent, previewEdit, useEditEvent, useRepeatEvent } from '../../../services/events.service';
 import { useNewId } from '../../../utils/use-new-id';
 import { useNow } from '../../../utils/use-now';
 import { eventFormSchema, formValuesOf, spanOfTiming, timingSchema } from './event-form';
@@ -40,18 +40,18 @@ export function EditEventSheet({ event, onClose }: EditEventSheetProps): ReactNo
     startingValues: formValuesOf(event),
     async save(values, changed) {
       const isRetimed = Object.keys(timingSchema.shape).some((field) => field in changed);
-      const changes: EventChanges = {
-        ...changed,
-        ...(isRetimed && { ...spanOfTiming(values), moveDueDates, moveSpotTimes }),
-      };
+      // On top of the event as it is now, or a new end time would undo someone else's new date.
+      const span = isRetimed
+        ? spanOfTiming({ ...formValuesOf(await fetchEvent(event.id)), ...changed })
+        : undefined;
+      const changes: EventChanges = { ...changed, ...span, moveDueDates, moveSpotTimes };
       const intent = hasEnded && changed.date ? await askPostponeOrRepeat(event) : 'postpone';
 
       if (intent === 'repeat') {
-        await repeatEvent({ id: copyId, date: values.date });
-        await editEvent({ id: copyId, changes });
+        await repeatEvent({ id: copyId, date: values.date, title: values.title, changes });
         onClose();
         openEvent(copyId);
-      } else if (intent && (await confirmEdit(await previewEdit(event.id, changes)))) {
+      } else if (intent && (await confirmEdit(await previewEdit(event.id, changes), span))) {
         await editEvent({ id: event.id, changes });
         onClose();
       }

@@ -1,5 +1,13 @@
 // What is asked before an event is moved or deleted.
-import { listCounts, type DeletionPreview, type EditPreview, type PlannedEvent } from '@bunting/core';
+import {
+  formatDay,
+  formatTimeSpan,
+  listCounts,
+  type DeletionPreview,
+  type EditPreview,
+  type LocalSpan,
+  type PlannedEvent,
+} from '@bunting/core';
 import { ask, confirm } from '../../../components';
 
 export function askPostponeOrRepeat(event: PlannedEvent): Promise<'postpone' | 'repeat' | undefined> {
@@ -15,13 +23,23 @@ export function askPostponeOrRepeat(event: PlannedEvent): Promise<'postpone' | '
 }
 
 /** Asks nothing when the edit moves nothing and tells nobody. */
-export async function confirmEdit(preview: EditPreview): Promise<boolean> {
+export async function confirmEdit(preview: EditPreview, span: LocalSpan | undefined): Promise<boolean> {
   const moved = listCounts({ 'volunteer spot': preview.spotsMoved, 'due date': preview.dueDatesMoved });
   const told = listCounts({ volunteer: preview.volunteersTold, 'board member': preview.membersTold });
-  if (!moved && !told) return true;
+  const outside = listCounts({ spot: preview.spotsLeftOutside });
+  if (!moved && !told && !outside && !preview.landsInPast) return true;
+
+  const sentences = [
+    span &&
+      `The new time is ${formatDay(span.startsLocal, 'longWithYear')}, ${formatTimeSpan(span, { compact: true })}.`,
+    preview.landsInPast && 'That is in the past.',
+    moved && `${moved} will move with the event.`,
+    outside && `${outside} will lie outside its new hours.`,
+    `${told || 'Nobody'} will be told.`,
+  ];
   return confirm({
     title: 'Save this change?',
-    message: `${moved && `${moved} will move with the event. `}${told || 'Nobody'} will be told.`,
+    message: sentences.filter(Boolean).join(' '),
     confirmLabel: told ? 'Save and tell them' : 'Save',
     cancelLabel: 'Keep editing',
   });

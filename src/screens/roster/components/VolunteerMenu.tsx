@@ -22,6 +22,7 @@ export function VolunteerMenu({ signup, spot, spots, onClose }: VolunteerMenuPro
   const now = useNow();
   const [sheet, setSheet] = useState<'edit' | 'move'>();
   const { id, name, email } = signup;
+  const liesAhead = Date.parse(spot.endsAt) > now;
   const destinations = spots.filter(
     (other) => other.id !== spot.id && placesLeft(other) >= signup.places && Date.parse(other.endsAt) > now,
   );
@@ -33,8 +34,7 @@ export function VolunteerMenu({ signup, spot, spots, onClose }: VolunteerMenuPro
   }
 
   async function askAndRemove(): Promise<void> {
-    const mail =
-      Date.parse(spot.endsAt) > now ? 'They will be emailed.' : 'It is over, so they get no email.';
+    const mail = liesAhead ? 'They will be emailed.' : 'It is over, so they get no email.';
     const message = `This takes them off ${spot.title}, ${formatWhen(spot)}. ${mail}`;
     if (await confirm({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', destroys: true }))
       await remove(id);
@@ -68,7 +68,7 @@ export function VolunteerMenu({ signup, spot, spots, onClose }: VolunteerMenuPro
           leadsOn: true,
           onPress: () => setSheet('move'),
         },
-        {
+        liesAhead && {
           label: 'Send the confirmation again',
           icon: Send,
           onPress: () => resend(id).then(() => showToast(`On its way to ${email}.`)),

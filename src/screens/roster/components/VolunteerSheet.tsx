@@ -1,7 +1,7 @@
 import { formatWhen, PARTY_SIZES, volunteerSchema, type Signup, type Spot } from '@bunting/core';
 import type { ReactNode } from 'react';
 import { ChoiceField, FormSheet, Notice, TextField, useForm } from '../../../components';
-import { useSignupChanges } from '../../../services/signups.service';
+import { useSignupChanges, useSignups } from '../../../services/signups.service';
 import { useNewId } from '../../../utils/use-new-id';
 
 interface VolunteerSheetProps {
@@ -22,6 +22,9 @@ export function VolunteerSheet({ spot, signup, onClose }: VolunteerSheetProps): 
   const id = useNewId();
   const { add, update } = useSignupChanges(spot.eventId);
   const { name, email, phone, comment, places, language } = signup ?? BLANK;
+  const bookedTogether = (useSignups(spot.eventId).data ?? []).filter(
+    (other) => other.submissionId === signup?.submissionId,
+  ).length;
   const form = useForm({
     schema: volunteerSchema,
     startingValues: { name, email, phone: phone ?? '', comment: comment ?? '', places, language },
@@ -39,6 +42,12 @@ export function VolunteerSheet({ spot, signup, onClose }: VolunteerSheetProps): 
       onClose={onClose}
     >
       <Notice text={`${spot.title}, ${formatWhen(spot)}`} />
+      {bookedTogether > 1 && (
+        <Notice
+          tone="caution"
+          text={`${name} booked ${bookedTogether} shifts together, and a new name or address holds for all of them. To give this shift to someone else, remove ${name} and add them.`}
+        />
+      )}
       <TextField form={form} name="name" label="Name" kind="name" />
       <TextField
         form={form}

@@ -120,7 +120,7 @@ export function Plan({
         refreshes={refreshes}
         header={
           <>
-            {tasks.length > 0 && (
+            {(tasks.length > 0 || isNarrowed(narrowing)) && (
               <PlanToolbar
                 tasks={tasks}
                 narrowing={narrowing}
@@ -142,6 +142,7 @@ export function Plan({
           areas={areas}
           tasks={sections.flatMap(({ shown }) => shown).filter(({ id }) => selection.ids.has(id))}
 
+          onSelect={selection.set}
           onDone={putToolAway}
         />
       )}

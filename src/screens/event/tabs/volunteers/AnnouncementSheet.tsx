@@ -63,12 +63,16 @@ function SentAnnouncements({ eventId }: Pick<AnnouncementSheetProps, 'eventId'>)
 
 export function AnnouncementSheet({ eventId, recipients, onClose }: AnnouncementSheetProps): ReactNode {
   const id = useNewId();
+  const correctionId = useNewId();
   const send = useSendAnnouncement(eventId);
   const form = useForm({
     schema: newAnnouncementSchema,
     startingValues: { subject: '', body: '' },
     async save(announcement) {
-      const { recipientCount } = await send({ ...announcement, id });
+      const { recipientCount, subject, body } = await send({ ...announcement, id });
+      // An earlier try got through unanswered, and the text was changed since. The new text must go too.
+      if (subject !== announcement.subject || body !== announcement.body)
+        await send({ ...announcement, id: correctionId });
       onClose();
       showToast(`On its way to ${countOf(recipientCount, 'volunteer')}.`);
     },

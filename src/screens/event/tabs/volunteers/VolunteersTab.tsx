@@ -100,7 +100,14 @@ export function VolunteersTab({ event, navigation, route }: EventTabProps<'Volun
               empty={<NoSpots isFiltered={spots.length > 0} />}
             />
             {canEdit && <FloatingAction label="Add spots" onPress={() => setIsAdding(true)} />}
-            {isAdding && <AddSpotsSheet event={event} areas={areas} onClose={() => setIsAdding(false)} />}
+            {isAdding && (
+              <AddSpotsSheet
+                areaId={area?.id}
+                event={event}
+                areas={areas}
+                onClose={() => setIsAdding(false)}
+              />
+            )}
             {openSpot && (
               <SpotSheet
                 spot={openSpot}

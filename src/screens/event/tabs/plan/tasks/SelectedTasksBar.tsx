@@ -2,6 +2,7 @@ import { countOf, taskChangesSchema, type Area, type PlannedEvent, type Task } f
 import { useState, type ReactNode } from 'react';
 import { Button, confirm, FormSheet, showToast, SelectionBar, useForm } from '../../../../../components';
 import { useChangeTasks, useDeleteTasks } from '../../../../../services/tasks.service';
+import type { IdSet } from '../../../../../utils/use-id-set';
 import { AreaField, AssigneeField, DueDateField } from './TaskFields';
 
 const CHANGES = {
@@ -15,12 +16,14 @@ interface SelectedTasksProps {
   event: PlannedEvent;
   areas: Area[];
   tasks: Task[];
+  onSelect: IdSet['set'];
 }
 
 function ChangeSheet({
   event,
   areas,
   tasks,
+  onSelect,
   field,
   onClose,
 }: SelectedTasksProps & { field: Changeable; onClose: () => void }): ReactNode {
@@ -31,9 +34,13 @@ function ChangeSheet({
     schema: taskChangesSchema,
     startingValues: { [field]: tasks[0]?.[field] },
     async save(changes) {
-      await changeTasks({ ids: tasks.map(({ id }) => id), changes });
+      const ids = tasks.map(({ id }) => id);
+      await changeTasks({ ids, changes });
       onClose();
-      showToast(`Changed ${counted}.`);
+      onSelect(ids, false);
+      showToast(`Changed ${counted}.`, {
+        action: { label: 'Select again', onPress: () => onSelect(ids, true) },
+      });
     },
   });
 

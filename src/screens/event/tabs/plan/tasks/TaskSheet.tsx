@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import {
   Avatar,
   Button,
+  ChoiceField,
   FormSheet,
   ListRow,
   Sheet,
@@ -35,15 +36,27 @@ interface TaskSheetProps {
   onClose: () => void;
 }
 
-const BLANK = { title: '', notes: '', areaId: null, assigneeId: null, dueDate: null };
+const BLANK = {
+  title: '',
+  notes: '',
+  areaId: null,
+  assigneeId: null,
+  dueDate: null,
+  status: 'todo',
+} as const;
+
+const STATUSES = [
+  { value: 'todo', label: 'To do' },
+  { value: 'done', label: 'Done' },
+];
 
 function TaskForm({ event, areas, task, onClose }: TaskSheetProps): ReactNode {
   const id = useNewId();
   const { add, update, remove } = useTaskChanges(event.id);
-  const { title, notes, areaId, assigneeId, dueDate } = task ?? BLANK;
+  const { title, notes, areaId, assigneeId, dueDate, status } = task ?? BLANK;
   const form = useForm({
     schema: taskChangesSchema,
-    startingValues: { title, notes, areaId, assigneeId, dueDate },
+    startingValues: { title, notes, areaId, assigneeId, dueDate, status },
     save: (values, changes) =>
       (task ? update({ id: task.id, changes }) : add({ title, ...values, id })).then(onClose),
   });
@@ -64,6 +77,7 @@ function TaskForm({ event, areas, task, onClose }: TaskSheetProps): ReactNode {
       onClose={onClose}
     >
       <TextField form={form} name="title" label="Title" submits />
+      {task && <ChoiceField form={form} name="status" label="Status" choices={STATUSES} />}
       <AreaField {...fieldProps} />
       <AssigneeField {...fieldProps} />
       <DueDateField {...fieldProps} />

@@ -1,5 +1,6 @@
 import {
   countOf,
+  countShifts,
   dayOf,
   formatTimeSpan,
   splitIntoShifts,
@@ -9,7 +10,7 @@ import {
 } from '@bunting/core';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ChoiceField, FormSheet, Notice, TextField, useForm } from '../../../../../components';
+import { ChoiceField, FormSheet, Notice, showToast, TextField, useForm } from '../../../../../components';
 import { useAddSpots } from '../../../../../services/spots.service';
 import { useNewId } from '../../../../../utils/use-new-id';
 import { gridFormSchema, spanOfSpotForm } from './spot-form';
@@ -18,6 +19,8 @@ import { SpotFields } from './SpotFields';
 interface AddSpotsSheetProps {
   event: PlannedEvent;
   areas: Area[];
+  /** The area that the list is narrowed to. */
+  areaId: string | undefined;
   onClose: () => void;
 }
 
@@ -42,14 +45,14 @@ function previewOf(typed: unknown): { spots: number; text: string } | undefined 
   };
 }
 
-export function AddSpotsSheet({ event, areas, onClose }: AddSpotsSheetProps): ReactNode {
+export function AddSpotsSheet({ event, areas, areaId, onClose }: AddSpotsSheetProps): ReactNode {
   const id = useNewId();
   const addSpots = useAddSpots(event.id);
   const form = useForm({
     schema: gridFormSchema,
     startingValues: {
       jobs: '',
-      areaId: null,
+      areaId: areas.find((area) => area.id === areaId)?.id ?? null,
       date: dayOf(event.startsLocal),
       from: timeOf(event.startsLocal),
       until: timeOf(event.endsLocal),
@@ -57,7 +60,12 @@ export function AddSpotsSheet({ event, areas, onClose }: AddSpotsSheetProps): Re
       shiftMinutes: null,
       instructions: '',
     },
-    save: (grid) => addSpots({ ...grid, ...spanOfSpotForm(grid), id }).then(onClose),
+    async save(values) {
+      const grid = { ...values, ...spanOfSpotForm(values), id };
+      await addSpots(grid);
+      onClose();
+      showToast(`Added ${countOf(grid.jobs.length * countShifts(grid), 'spot')}.`);
+    },
   });
   const preview = previewOf(useWatch({ control: form.control }));
 

@@ -1,4 +1,5 @@
 import {
+  countAddresses,
   countOf,
   dayOf,
   formatWhen,
@@ -7,37 +8,53 @@ import {
   titleField,
   type Area,
   type LocalSpan,
+  type Signup,
   type Spot,
 } from '@bunting/core';
 import { addMinutes } from 'date-fns/addMinutes';
-import type { ReactNode } from 'react';
-import { confirm, FormSheet, TextField, useForm } from '../../../../../components';
-import { useSpotChanges } from '../../../../../services/spots.service';
+import { useState, type ReactNode } from 'react';
+import { CheckRow, confirm, FormSheet, TextField, useForm } from '../../../../../components';
+import { useChangeJob, useChangeSpot, useDeleteSpots } from '../../../../../services/spots.service';
 import { useNow } from '../../../../../utils/use-now';
 import { spanOfSpotForm, spotFormSchema } from './spot-form';
 import { SpotFields } from './SpotFields';
 
 interface EditSpotSheetProps {
   spot: Spot;
-  volunteerCount: number;
+  /** All of its job's shifts on that day, itself among them. */
+  shifts: Spot[];
+  signups: Signup[];
   areas: Area[];
   onClose: () => void;
 }
 
 const formSchema = spotFormSchema.safeExtend({ title: titleField });
 
-export function EditSpotSheet({ spot, volunteerCount, areas, onClose }: EditSpotSheetProps): ReactNode {
-  const { update, remove } = useSpotChanges(spot.eventId);
+export function EditSpotSheet({ spot, shifts, signups, areas, onClose }: EditSpotSheetProps): ReactNode {
+  const changeSpot = useChangeSpot(spot.eventId);
+  const changeJob = useChangeJob(spot.eventId);
+  const deleteSpots = useDeleteSpots(spot.eventId);
   const now = useNow();
-  const volunteers = countOf(volunteerCount, 'volunteer');
+  const [isWholeJob, setIsWholeJob] = useState(false);
+
+  const chosen = isWholeJob ? shifts : [spot];
+  const ids = chosen.map(({ id }) => id);
+  const timing = {
+    date: dayOf(spot.startsLocal),
+    from: timeOf(spot.startsLocal),
+    until: timeOf(spot.endsLocal),
+  };
+  const signupsOf = (some: Spot[]): Signup[] =>
+    signups.filter(({ spotId }) => some.some(({ id }) => id === spotId));
   const liesAhead = ({ endsLocal }: LocalSpan): boolean =>
     addMinutes(spot.endsAt, minutesBetween(spot.endsLocal, endsLocal)).getTime() > now;
 
   async function confirmRetiming(span: LocalSpan): Promise<boolean> {
-    if (volunteerCount === 0 || ![spot, span].some(liesAhead)) return true;
+    const told = signupsOf([spot]).length;
+    if (told === 0 || ![spot, span].some(liesAhead)) return true;
     return confirm({
       title: 'Change the time?',
-      message: `${volunteers} will stay signed up, and will be emailed the new time: ${formatWhen(span)}.`,
+      message: `${countOf(told, 'volunteer')} will stay signed up, and will be emailed the new time: ${formatWhen(span)}.`,
       confirmLabel: 'Save and tell them',
       cancelLabel: 'Keep editing',
     });
@@ -46,34 +63,44 @@ export function EditSpotSheet({ spot, volunteerCount, areas, onClose }: EditSpot
   const form = useForm({
     schema: formSchema,
     startingValues: {
+      ...timing,
       title: spot.title,
       areaId: spot.areaId,
       instructions: spot.instructions,
       needed: String(spot.needed),
-      date: dayOf(spot.startsLocal),
-      from: timeOf(spot.startsLocal),
-      until: timeOf(spot.endsLocal),
     },
-    async save(values, { date, from, until, ...changes }) {
-      const span = (date ?? from ?? until) ? spanOfSpotForm(values) : undefined;
+    async save(_values, changed) {
+      const span = Object.keys(timing).some((field) => field in changed)
+        ? spanOfSpotForm({ ...timing, ...changed })
+        : undefined;
       if (span && !(await confirmRetiming(span))) return;
-      await update({ id: spot.id, changes: { ...changes, ...span } });
+      if (isWholeJob) await changeJob({ ids, changes: changed });
+      await changeSpot({ id: spot.id, changes: { ...changed, ...span } });
       onClose();
     },
   });
 
-  const loss = liesAhead(spot)
-    ? `${volunteers} will lose this shift, and will be emailed.`
-    : `Its ${countOf(volunteerCount, 'signup')} will go too. It is over, so nobody is emailed.`;
+  const lost = signupsOf(chosen).length;
+  const told = countAddresses(signupsOf(chosen.filter(liesAhead)));
   const removal = {
-    label: 'Delete spot',
-    title: `Delete ${spot.title}, ${formatWhen(spot)}?`,
-    message: volunteerCount > 0 ? loss : 'Nobody has signed up for it.',
-    run: () => remove(spot.id),
+    label: isWholeJob ? `Delete all ${shifts.length} shifts` : 'Delete spot',
+    title: isWholeJob ? `Delete ${spot.title}?` : `Delete ${spot.title}, ${formatWhen(spot)}?`,
+    message:
+      lost === 0
+        ? 'Nobody has signed up for it.'
+        : `${countOf(lost, 'signup')} will go with it. ${told > 0 ? countOf(told, 'volunteer') : 'Nobody'} will be emailed.`,
+    run: () => deleteSpots(ids),
   };
 
   return (
     <FormSheet form={form} title="Edit spot" submitLabel="Save" removal={removal} onClose={onClose}>
+      {shifts.length > 1 && (
+        <CheckRow
+          label={`For all ${shifts.length} shifts of this job. Each keeps its own time.`}
+          checked={isWholeJob}
+          onChange={setIsWholeJob}
+        />
+      )}
       <TextField form={form} name="title" label="Job" />
       <SpotFields form={form} areas={areas} />
     </FormSheet>

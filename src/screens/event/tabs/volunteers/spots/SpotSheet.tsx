@@ -1,4 +1,12 @@
-import { formatWhen, joinDetails, placesLeft, type Area, type Signup, type Spot } from '@bunting/core';
+import {
+  formatWhen,
+  joinDetails,
+  placesLeft,
+  scheduleOf,
+  type Area,
+  type Signup,
+  type Spot,
+} from '@bunting/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { Fragment, useState, type ReactNode } from 'react';
@@ -16,6 +24,11 @@ interface SpotSheetProps {
   signups: Signup[];
   areas: Area[];
   onClose: () => void;
+}
+
+function shiftsOfJob(spot: Spot, spots: Spot[]): Spot[] {
+  const jobs = scheduleOf(spots).flatMap((day) => day.jobs);
+  return jobs.find(({ shifts }) => shifts.includes(spot))?.shifts ?? [spot];
 }
 
 export function SpotSheet({ spot, spots, signups, areas, onClose }: SpotSheetProps): ReactNode {
@@ -48,7 +61,13 @@ export function SpotSheet({ spot, spots, signups, areas, onClose }: SpotSheetPro
       </Sheet>
       {sheet === 'add' && <VolunteerSheet spot={spot} onClose={closeSheet} />}
       {sheet === 'edit' && (
-        <EditSpotSheet spot={spot} volunteerCount={volunteers.length} areas={areas} onClose={closeSheet} />
+        <EditSpotSheet
+          spot={spot}
+          shifts={shiftsOfJob(spot, spots)}
+          signups={signups}
+          areas={areas}
+          onClose={closeSheet}
+        />
       )}
       {managed && (
         <VolunteerMenu signup={managed} spot={spot} spots={spots} onClose={() => setManaged(undefined)} />
