@@ -9,7 +9,7 @@ import {
   useUploads,
   type WaitingUpload,
 } from '../stores/uploads.store';
-import { isRefusal, messageOf } from '../utils/api-error';
+import { hasCode, isRefusal, messageOf } from '../utils/api-error';
 import { newId } from '../utils/use-new-id';
 import { attachReceipt } from './expenses.service';
 import { filesPath } from './files.service';
@@ -61,6 +61,11 @@ async function tryToSend(upload: WaitingUpload, media: Media, listener: UploadLi
     await listener.onArrival(upload);
     await dropUpload(id, media);
   } catch (error) {
+    // Its event can't be opened any more, so nothing else would ever take it off the device.
+    if (hasCode(error, 'membership_removed')) {
+      listener.onRefusal(upload, messageOf(error));
+      return await dropUpload(id, media);
+    }
     const isFinal = isRefusal(error) && !PASSING_STATUSES.some((status) => status === error.status);
     await (isFinal ? refuse(error.message) : noteFailure(id, { isFinal, reason: messageOf(error) }));
   } finally {
