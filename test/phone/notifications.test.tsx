@@ -1,6 +1,6 @@
 import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
-import { setUpPhone, signOut, tap } from './phone';
+import { setUpPhone, signOut, tap, type } from './phone';
 import { moveApp } from './system/app-state';
 import { tray } from './system/notifications';
 
@@ -37,6 +37,19 @@ test('acceptance check 3: an assignment becomes a banner on the phone, which ope
   );
   tray.tap(tray.banners[0]);
   expect(await screen.findByText('Notes on Buy plates')).toBeOnTheScreen();
+});
+
+test('a form that is open when a banner is tapped waits on its own screen, with what was typed', async () => {
+  const api = await phone.launchAs('editor');
+  const [{ id: orgId }] = (await api.get('/orgs')).data;
+  await tap('New event');
+  await type('Title', 'Bake Sale');
+
+  tray.tap({ data: { target: { orgId } } });
+  await screen.findByRole('heading', { name: 'Notifications' });
+  expect(screen.queryByDisplayValue('Bake Sale')).not.toBeOnTheScreen();
+  await tap('Back');
+  expect(await screen.findByDisplayValue('Bake Sale')).toBeOnTheScreen();
 });
 
 test('several share one banner, which opens their list even when the tap starts the app', async () => {

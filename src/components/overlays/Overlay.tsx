@@ -1,7 +1,8 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
-import { createPile } from './pile';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useId, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Overlays } from './pile';
 
 export interface OverlayProps {
   label: string;
@@ -10,17 +11,13 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-// Two modal views side by side would hide each other from VoiceOver.
-const useIsTopmost = createPile();
-
-/**
- * A layer over the whole app. It is a portal, since iOS can't open a picker or a second Modal while one is
- * closing. Its children see the contexts above OverlayHost, and not those of the screen that opened it.
- */
-export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
-  const isTopmost = useIsTopmost();
+function Layer({ label, onRequestClose, children }: OverlayProps): ReactNode {
+  const id = useId();
+  const isTopmost = Overlays.useIsTopmost();
   const requestClose = useEffectEvent(onRequestClose);
   useEffect(() => {
+    // A sheet rises only for its own fields, so a keyboard that is up already would cover it.
+    Keyboard.dismiss();
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
@@ -31,8 +28,13 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
   return (
     <Portal>
       <View
+        // The host draws its portals without keys, so one would inherit the state of another that closed.
+        key={id}
+        // Flattened away, the view would not hear the escape gesture.
+        collapsable={false}
         role="dialog"
-        aria-modal={isTopmost}
+        // Not `aria-modal`, which a phone's View ignores.
+        aria-hidden={!isTopmost}
         aria-label={label}
         onAccessibilityEscape={onRequestClose}
         style={StyleSheet.absoluteFill}
@@ -41,4 +43,13 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
       </View>
     </Portal>
   );
+}
+
+/**
+ * A layer over the whole app. It is a portal, since iOS can't open a picker or a second Modal while one is
+ * closing. Its children see the contexts above OverlayHost, and not those of the screen that opened it.
+ * When a tapped banner leads to another screen, it is put away until its own is back.
+ */
+export function Overlay(props: OverlayProps): ReactNode {
+  return useIsFocused() && <Layer {...props} />;
 }

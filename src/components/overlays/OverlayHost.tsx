@@ -1,26 +1,31 @@
 import { PortalProvider } from '@gorhom/portal';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { OpenDialog } from './OpenDialog';
+import { Overlays } from './pile';
 import { ToastOutlet } from './ToastOutlet';
 
 interface OverlayHostProps {
   children: ReactNode;
 }
 
-/** Where sheets, dialogs and toasts are drawn. It also keeps the screens under them above the keyboard. */
+/** Where sheets, dialogs and toasts are drawn. It also keeps screens and their toasts above the keyboard. */
 export function OverlayHost({ children }: OverlayHostProps): ReactNode {
+  const isCovered = !Overlays.useIsEmpty();
   return (
     <PortalProvider>
-      <KeyboardAvoidingView behavior="padding" style={styles.screens}>
-        {children}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {/* Never flattened, or each sheet would move every screen to another native parent. */}
+        <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
+          {children}
+          <ToastOutlet />
+        </View>
       </KeyboardAvoidingView>
-      <ToastOutlet />
       <OpenDialog />
     </PortalProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  screens: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
@@ -10,6 +10,7 @@ import { Row } from '../layout/Stack';
 import { InSheetContext } from './in-sheet';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
+import { SheetScroll } from './SheetScroll';
 import { ToastOutlet } from './ToastOutlet';
 
 export interface SheetProps {
@@ -63,20 +64,18 @@ function Panel({ title, onClose, children, footer, pinned }: SheetProps): ReactN
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
-          style={[styles.content, { paddingBottom: footer ? space.sm : bottom + space.xl }]}
-        >
-          <Row style={styles.header}>
-            <Text variant="heading" role="heading" aria-level={2} grow>
-              {title}
-            </Text>
-            <IconButton variant="bare" icon={X} label="Close" onPress={onClose} />
-          </Row>
-          <InSheetContext value>{children}</InSheetContext>
-        </View>
-      </BottomSheetScrollView>
+      <SheetScroll
+        onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+        style={[styles.content, { paddingBottom: footer ? space.sm : bottom + space.xl }]}
+      >
+        <Row style={styles.header}>
+          <Text variant="heading" role="heading" aria-level={2} grow>
+            {title}
+          </Text>
+          <IconButton variant="bare" icon={X} label="Close" onPress={onClose} />
+        </Row>
+        <InSheetContext value>{children}</InSheetContext>
+      </SheetScroll>
       {footer ? (
         <View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}

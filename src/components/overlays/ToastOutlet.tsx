@@ -4,20 +4,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, corners, lift, sizes, space } from '../../theme';
 import { Text } from '../basics/Text';
 import { Touchable } from '../controls/Touchable';
-import { createPile } from './pile';
+import { ToastOutlets } from './pile';
 import { attempt, hideToast, useToast } from './toasts';
 
 interface ToastOutletProps {
   overSheet?: boolean;
 }
 
-// The app and each open sheet have an outlet. Only the topmost shows the toast, so that nothing covers it.
-const useIsTopmost = createPile();
-
 const ABOVE_FLOATING_ACTION = 140;
 
+/** The app and each open sheet have one. Only the topmost shows the toast, so that nothing covers it. */
 export function ToastOutlet({ overSheet }: ToastOutletProps): ReactNode {
-  const isTopmost = useIsTopmost();
+  const isTopmost = ToastOutlets.useIsTopmost();
   const toast = useToast((state) => state.toast);
   const { top, bottom } = useSafeAreaInsets();
 

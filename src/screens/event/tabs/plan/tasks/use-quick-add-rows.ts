@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
+import { Keyboard } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { showFailure } from '../../../../../components';
 import { useQuickAdd } from '../../../../../services/tasks.service';
@@ -39,7 +40,12 @@ export function useQuickAddRows(
   // Each new task pushes the row down, toward the keyboard.
   const index = rows.findIndex((row) => row.kind === 'quickAdd' && row.section.id === activeId);
   useEffect(() => {
-    if (index >= 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.35 });
+    if (index < 0) return;
+    const reveal = (): void => void listRef.current?.scrollToIndex({ index, viewPosition: 0.35 });
+    reveal();
+    // The last rows can rise far enough only once the keyboard has shortened the list.
+    const listener = Keyboard.addListener('keyboardDidShow', reveal);
+    return () => listener.remove();
   }, [index]);
 
   function onAdd(section: Section, title: string, id = newId()): void {
