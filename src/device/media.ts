@@ -1,4 +1,4 @@
-/** A photo or a PDF that the member chose. It lies in a cache, which the system may purge. */
+/** A photo or a PDF that the member chose. Its address works only for a while. */
 export interface PickedFile {
   uri: string;
   name: string;

@@ -2,6 +2,7 @@
 import { LIMITS } from '@bunting/core';
 import { Camera } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 import type { PickedFile } from './media';
 
 export const PHOTO_QUALITY = 0.85;
@@ -16,7 +17,9 @@ export async function askForCamera(): Promise<boolean> {
 }
 
 export async function chooseDocument(type: string[]): Promise<PickedFile | undefined> {
-  const [asset] = (await getDocumentAsync({ type, copyToCacheDirectory: true, base64: false })).assets ?? [];
+  // Android lets the app read the original, and in Expo Go not the copy.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const [asset] = (await getDocumentAsync({ type, copyToCacheDirectory, base64: false })).assets ?? [];
   if (!asset) return undefined;
   const { uri, name, mimeType, size } = asset;
   return { uri, name, mime: mimeType || 'application/octet-stream', sizeBytes: size };

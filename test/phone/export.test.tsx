@@ -19,12 +19,11 @@ const phone = setUpPhone();
 
 beforeEach(() => {
   for (const call of [shareAsync, createEventInCalendarAsync, printAsync]) call.mockReset();
-  // The phone's PDF engine is not here, so this file holds the document as it was handed over.
-  printToFileAsync.mockImplementation(async ({ html }) => {
-    const file = new File(Paths.cache, 'printed.pdf');
-    file.write(html);
-    return { uri: file.uri, numberOfPages: 1 };
-  });
+  // The phone's PDF engine is not here, so this PDF holds the document as it was handed over.
+  printToFileAsync.mockImplementation(async ({ html, base64 }) => ({
+    uri: 'file:///out-of-reach/printed.pdf',
+    base64: base64 && Buffer.from(html).toString('base64'),
+  }));
 });
 
 async function chooseForCarnival(menuItem) {

@@ -34,7 +34,8 @@ export const media: Media = {
 
   async keepCopy(id, { uri }) {
     copiesFolder().create({ idempotent: true });
-    await new File(uri).copy(copyOf(id));
+    // Not `copy`, which on Android makes an empty file of a document that its provider streams.
+    copyOf(id).write(await new File(uri).bytes());
   },
 
   async copyAsFormPart(id, mime) {

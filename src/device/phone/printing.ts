@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { toByteArray } from 'base64-js';
 import { printAsync, printToFileAsync, type PrintOptions } from 'expo-print';
 import type { Printing } from '../types';
 import { sharing } from './sharing';
@@ -19,9 +19,9 @@ export const printing: Printing = {
   print: (html) => openPrintDialog({ html, margins }),
 
   async sharePdf(html, name) {
-    const pdf = new File((await printToFileAsync({ html, margins })).uri);
-    const content = await pdf.bytes();
-    pdf.delete();
+    // Not from its file, which Expo Go on Android keeps the app from reading.
+    const { base64 } = await printToFileAsync({ html, margins, base64: true });
+    const content = new Uint8Array(toByteArray(base64 as string));
     await sharing.shareFile({ name, mime: 'application/pdf', content });
   },
 };
