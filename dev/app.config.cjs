@@ -1,7 +1,7 @@
-// The app's own config, with its pictures found from this folder.
+// The app's own config, with its pictures and plugins found from this folder.
 const { expo } = require('../app.json');
 
 module.exports = {
-  ...JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../assets/')),
+  ...JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../')),
   experiments: {},
 };
