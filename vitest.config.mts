@@ -9,5 +9,6 @@ export default defineConfig({
     expect: { poll: { timeout: 60_000 } },
     // Each worker's servers hold connections, and PostgreSQL allows 100 unless told otherwise.
     maxWorkers: 2,
+    maxConcurrency: 2,
   },
 });

@@ -17,7 +17,29 @@ const UNAVAILABLE = {
 };
 const NEEDS_NO_DATABASE = /^GET \/(app.*|group-options|public\/:slug\/.+)?$/;
 
-// These spend most of their time waiting for the server's own time-outs, so they wait together.
+// The first spends most of its time waiting for the server's time-outs, so the others run beside it.
+
+test.concurrent(
+  'a database that goes silent gives a 503, and the locks left behind in it pass',
+  async (context) => {
+    const { server, network, board, event, spot } = await startCarnival(context);
+    const release = await holdLock(server, 'select from spots for update');
+    const underWay = event.trySignUp('pat@example.org', spot);
+    await untilBlocked(server);
+
+    network.database.silence();
+    // The signup's transaction now gets the spot's lock, and PostgreSQL never hears that its caller has left.
+    await release();
+    const others = [server.visitor.send('GET', '/health'), board.admin.send('GET', event.path)];
+    for (const answer of await Promise.all([underWay, ...others])) expect(answer).toMatchObject(UNAVAILABLE);
+
+    network.database.restore();
+    await until(async () => (await event.trySignUp('pat@example.org', spot)).status === 201);
+    await untilMailIsOut(server);
+    expect(await event.list('signups')).toHaveLength(1);
+    expect(server.inbox.to('pat@example.org')).toHaveLength(1);
+  },
+);
 
 test.concurrent(
   'while PostgreSQL is cut off every route says so, and then all is as before',
@@ -46,28 +68,6 @@ test.concurrent(
     expect(await event.list('signups')).toEqual([]);
     await event.signUp('pat@example.org', spot);
     await untilMailIsOut(server);
-    expect(server.inbox.to('pat@example.org')).toHaveLength(1);
-  },
-);
-
-test.concurrent(
-  'a database that goes silent gives a 503, and the locks left behind in it pass',
-  async (context) => {
-    const { server, network, board, event, spot } = await startCarnival(context);
-    const release = await holdLock(server, 'select from spots for update');
-    const underWay = event.trySignUp('pat@example.org', spot);
-    await untilBlocked(server);
-
-    network.database.silence();
-    // The signup's transaction now gets the spot's lock, and PostgreSQL never hears that its caller has left.
-    await release();
-    const others = [server.visitor.send('GET', '/health'), board.admin.send('GET', event.path)];
-    for (const answer of await Promise.all([underWay, ...others])) expect(answer).toMatchObject(UNAVAILABLE);
-
-    network.database.restore();
-    await until(async () => (await event.trySignUp('pat@example.org', spot)).status === 201);
-    await untilMailIsOut(server);
-    expect(await event.list('signups')).toHaveLength(1);
     expect(server.inbox.to('pat@example.org')).toHaveLength(1);
   },
 );

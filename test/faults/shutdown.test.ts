@@ -19,6 +19,35 @@ function patchEvent(server, { token }, event, changes) {
   return request(server.url + event.path, { method: 'PATCH', headers, agent }).end(JSON.stringify(changes));
 }
 
+// The first spends most of its time waiting for the server's time-outs, so the others run beside it.
+
+test.concurrent(
+  'a silent mail server does not outlast the grace, and its mail goes out later',
+  async (context) => {
+    const { server, network, board, event, spot } = await startCarnival(context, NPM_START);
+    const addresses = Array.from({ length: 20 }, newAddress);
+    for (const address of addresses) await event.signUp(address, spot);
+    await untilMailIsOut(server);
+
+    network.mail.silence();
+    await board.editor.post(`${event.path}/announcements`, {
+      subject: 'Rain plan',
+      body: 'We are in the gym.',
+    });
+    // Tried one after another, this many would take several time-outs. A row that is being sent is locked.
+    const beingSent = () => server.sql(`select from outbox where status = 'waiting' and xmax <> 0`);
+    await until(async () => (await beingSent()).length > 2 * SMTP_CONNECTIONS);
+
+    // Past its grace, the server exits with 1.
+    expect(await server.kill('SIGTERM')).toBe(0);
+
+    network.mail.restore();
+    await server.addProcess();
+    await untilMailIsOut(server);
+    for (const address of addresses) expect(server.inbox.to(address)).toHaveLength(2);
+  },
+);
+
 test.concurrent('SIGTERM to `npm start` lets the request and the email under way finish', async (context) => {
   const { server, board, event, spot } = await startCarnival(context, NPM_START);
   const answerAgain = server.inbox.holdAnswers();
@@ -72,30 +101,3 @@ test.concurrent.for(['SIGTERM', 'SIGINT'])('a repeated %s cuts nothing short', a
   expect((await underWay).status).toBe(201);
   expect(await exited).toBe(0);
 });
-
-test.concurrent(
-  'a silent mail server does not outlast the grace, and its mail goes out later',
-  async (context) => {
-    const { server, network, board, event, spot } = await startCarnival(context, NPM_START);
-    const addresses = Array.from({ length: 20 }, newAddress);
-    for (const address of addresses) await event.signUp(address, spot);
-    await untilMailIsOut(server);
-
-    network.mail.silence();
-    await board.editor.post(`${event.path}/announcements`, {
-      subject: 'Rain plan',
-      body: 'We are in the gym.',
-    });
-    // Tried one after another, this many would take several time-outs. A row that is being sent is locked.
-    const beingSent = () => server.sql(`select from outbox where status = 'waiting' and xmax <> 0`);
-    await until(async () => (await beingSent()).length > 2 * SMTP_CONNECTIONS);
-
-    // Past its grace, the server exits with 1.
-    expect(await server.kill('SIGTERM')).toBe(0);
-
-    network.mail.restore();
-    await server.addProcess();
-    await untilMailIsOut(server);
-    for (const address of addresses) expect(server.inbox.to(address)).toHaveLength(2);
-  },
-);

@@ -1,7 +1,6 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import getPort from 'get-port';
 import { buildServer } from '../../server/src/app';
 import { connectDatabase } from '../../server/src/db/database';
 import { migrateDatabase } from '../../server/src/db/migrate';
@@ -11,6 +10,7 @@ import { createDiskFileStore } from '../../server/src/storage/disk-file-store';
 import { toInstant } from '../../server/src/time/zones';
 import { clientOf } from './client';
 import { createEmptyDatabase } from './database';
+import { freePort } from './free-port';
 import { startInbox } from './inbox';
 
 export const ZONE = 'America/New_York';
@@ -36,7 +36,7 @@ export async function startBunting(parts = {}) {
   await migrateDatabase(db);
 
   const clock = createClock();
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const server = await buildServer({
     db,

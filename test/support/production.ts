@@ -4,19 +4,19 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import getPort from 'get-port';
 import { connectDatabase } from '../../server/src/db/database';
 import { createTransact } from '../../server/src/db/transact';
 import { systemClock } from '../../server/src/time/clock';
 import { clientOf } from './client';
 import { createEmptyDatabase } from './database';
+import { freePort } from './free-port';
 import { startInbox } from './inbox';
 
 const NODE_MAIN = [process.execPath, 'server/dist/main.js'];
 
 /** One process of the built server (`npm run build`), once it answers. It rejects with the log if it stops first. */
 export async function spawnServer(settings, [program, ...args] = NODE_MAIN) {
-  const port = settings.PORT ?? (await getPort({ host: '127.0.0.1' }));
+  const port = settings.PORT ?? (await freePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(program, args, {
     env: { ...process.env, PUBLIC_URL: url, ...settings, PORT: port },
@@ -72,7 +72,9 @@ export async function startProduction(overrides?, command?) {
   const db = connectDatabase(database.url, { query_timeout: 0 });
 
   async function stop() {
-    await Promise.all([...processes.map((server) => server.kill()), db.$client.end()]);
+    // Not awaited, since a test that failed may have left a transaction open.
+    void db.$client.end();
+    await Promise.all(processes.map((server) => server.kill()));
     await Promise.all([inbox.stop(), database.drop(), rm(filesDir, { recursive: true, force: true })]);
   }
 
