@@ -12,7 +12,7 @@ const PARAMS = {
   ':fileId': async (stage) => (await stage.record('files')).id,
   ':slug': async (stage) => (await stage.record('events')).signupSlug,
   ':token': async (stage) => (await stage.record('bookings')).token,
-  ':month': '2098-10',
+  ':month': async (stage) => (await stage.record('events')).startsLocal.slice(0, 7),
   '*': 'events',
 };
 
@@ -52,9 +52,9 @@ function routeThatAddsTo(list) {
   return [`POST /orgs/:orgId/${list}`, `POST /events/:eventId/${list}`].find((route) => route in ROUTE_RULES);
 }
 
-/** One event of a board, with at most one record in each list. Each is made when it is first asked for. */
-export function createStage(server, board) {
-  const records = new Map();
+/** One event of a board, with at most one record in each list. Unless given, each is made when first asked for. */
+export function createStage(server, board, given = {}) {
+  const records = new Map(Object.entries(given));
   const add = async (list) => {
     const { path, body } = await stage.prepare(routeThatAddsTo(list));
     return board.admin.post(path, body);
