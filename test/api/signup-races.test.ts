@@ -5,7 +5,7 @@ import { lockEvent } from '../../server/src/events/lock-event';
 import { takePlaces } from '../../server/src/volunteers/signups/take-places';
 import { editEvent } from '../../server/src/workflows/events/edit-event';
 import { createBoard } from '../support/board';
-import { holdOpen, untilAnsweredOrBlocked } from '../support/held-open';
+import { holdOpen, untilAnsweredOrBlocked, untilWaitingForLocks } from '../support/held-open';
 import { FAR_AHEAD, startProduction } from '../support/production';
 import { test } from '../support/server-test';
 
@@ -62,6 +62,24 @@ test('a signup that races a change of place and contact is confirmed with the ne
   const [confirmation] = await bunting.mailTo('pat@example.org');
   expect(confirmation.text).toContain('Gym');
   expect(confirmation.replyTo.value[0].address).toBe(board.admin.email);
+});
+
+test('closing signups waits for those under way, and goes ahead of those that come after it', async ({
+  bunting,
+  board,
+  event,
+  spot,
+}) => {
+  const finishEarlier = await holdOpen(bunting, ({ tx }, pause) =>
+    lockEvent(tx, event.id, 'share').then(pause),
+  );
+  const closing = board.editor.patch(event.path, { signupsOpen: false });
+  await untilWaitingForLocks(bunting, 1);
+  const later = event.trySignUp('pat@example.org', spot);
+  await untilWaitingForLocks(bunting, 2);
+  await Promise.all([finishEarlier(), closing]);
+
+  expect((await later).body.code).toBe('signups_closed');
 });
 
 test('500 signups at once for 10 places, through two processes: 10 are booked and confirmed', async ({

@@ -2,7 +2,7 @@
 import type { Language } from '@bunting/core';
 import { eq } from 'drizzle-orm';
 import { isQuotaSpent, spendQuota } from '../db/hourly-quota';
-import { events, signups } from '../db/schema';
+import { signups } from '../db/schema';
 import { lockEvent, type HostedEvent } from '../events/lock-event';
 import { queueEmails } from '../mail/outbox';
 import type { Work } from '../parts';
@@ -26,7 +26,7 @@ async function allowEmailTo(work: Work, email: string, cause: keyof typeof EMAIL
 }
 
 function lockPublicEvent({ tx }: Work, slug: string): Promise<HostedEvent> {
-  return lockEvent(tx, eq(events.signupSlug, slug), 'share');
+  return lockEvent(tx, { signupSlug: slug }, 'share');
 }
 
 export async function signUp(work: Work, slug: string, booking: Omit<Booking, 'by'>): Promise<Shifts> {

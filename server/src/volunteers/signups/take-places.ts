@@ -4,6 +4,7 @@ import { placesLeft } from '@bunting/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queries } from '../../db/database';
 import { isAmong } from '../../db/is-among';
+import { prepared } from '../../db/prepared';
 import { spots, type SpotRow } from '../../db/schema';
 import { takeTurn } from '../../db/take-turn';
 import type { HostedEvent } from '../../events/lock-event';
@@ -30,12 +31,16 @@ export function lockAddress(tx: Queries, eventId: string, email: string): Promis
 }
 
 async function lockSpots(tx: Queries, eventId: string, spotIds: string[]): Promise<[SpotRow, ...SpotRow[]]> {
-  const [first, ...rest] = await tx
-    .select()
-    .from(spots)
-    .where(and(eq(spots.eventId, eventId), isAmong(spots.id, spotIds)))
-    .orderBy(spots.id)
-    .for('no key update');
+  const [first, ...rest] = await prepared(tx, 'lock spots', () =>
+    tx
+      .select()
+      .from(spots)
+      .where(
+        and(eq(spots.eventId, sql.placeholder('eventId')), isAmong(spots.id, sql.placeholder('spotIds'))),
+      )
+      .orderBy(spots.id)
+      .for('no key update'),
+  ).execute({ eventId, spotIds });
   if (!first || rest.length + 1 < new Set(spotIds).size)
     throw invalidField('spotIds', catalogs.en.faults.unknownSpot);
   return [first, ...rest];
