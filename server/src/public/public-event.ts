@@ -6,6 +6,7 @@ import { events, organizations } from '../db/schema';
 import { found } from '../http/refusal';
 import { presentSpan } from '../time/zones';
 import { confirmedPlaces } from '../volunteers/confirmed-places';
+import { readTogether } from './read-together';
 import type { PublicEvent, PublicSpot } from './schemas';
 
 type Times = 'startsAt' | 'endsAt';
@@ -38,7 +39,7 @@ export function prepareSnapshots(db: Queries): (slug: string) => Promise<string>
     .innerJoin(organizations, eq(organizations.id, events.orgId))
     .where(eq(events.signupSlug, sql.placeholder('slug')))
     .prepare('public_event');
-  return async (slug) => found(await query.execute({ slug }), 'event').snapshot;
+  return readTogether(async (slug) => found(await query.execute({ slug }), 'event').snapshot);
 }
 
 export function isPickable({ remaining, started }: PublicSpot): boolean {
