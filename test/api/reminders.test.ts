@@ -71,6 +71,16 @@ test("an address gets one reminder for each day, with that day's shifts", async 
   expect(linksIn(reminders[0], 'cancel')).toHaveLength(2);
 });
 
+test('a crowd is reminded once each, also where an address has two shifts', async ({ bunting, event }) => {
+  const spots = [await event.addSpot({ needed: 50 }), await event.addSpot({ needed: 50 })];
+  const crowd = Array.from({ length: 45 }, (_, parent) => `parent${parent}@example.org`);
+  await Promise.all(crowd.map((email) => event.trySignUp(email, spots)));
+
+  const reminders = await remindersAfterSweep(bunting, '2027-10-29T09:00');
+  expect(reminders.flatMap(({ recipients }) => recipients).sort()).toEqual(crowd.sort());
+  expect(reminders.flatMap((reminder) => linksIn(reminder, 'cancel'))).toHaveLength(90);
+});
+
 test('a server that was down catches up on the day itself, for shifts that have not started', async ({
   bunting,
   event,

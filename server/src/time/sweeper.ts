@@ -15,15 +15,15 @@ interface Sweeper {
   runAll: () => Promise<void>;
 }
 
-/** Gives each record that is found a transaction of its own, so that one's failure costs the others nothing. */
-export async function sweepEach(
+/** Gives each job that is found a transaction of its own, so that one's failure costs the others nothing. */
+export async function sweepEach<Job>(
   transact: Transact,
-  findIds: (work: Work) => Promise<Iterable<string>>,
-  handle: (work: Work, id: string) => Promise<void>,
+  findJobs: (work: Work) => Promise<Iterable<Job>>,
+  handle: (work: Work, job: Job) => Promise<void>,
 ): Promise<void> {
   const failures: unknown[] = [];
-  for (const id of await transact(findIds)) {
-    await transact((work) => handle(work, id)).catch((error: unknown) => failures.push(error));
+  for (const job of await transact(findJobs)) {
+    await transact((work) => handle(work, job)).catch((error: unknown) => failures.push(error));
   }
   if (failures.length > 0) throw new AggregateError(failures);
 }

@@ -2,15 +2,27 @@
 import { atTime, dayOf, type LocalSpan } from '@bunting/core';
 import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { LRUCache } from 'lru-cache';
 
 export interface Span {
   startsAt: Date;
   endsAt: Date;
 }
 
-function offsetAt(time: number, zone: string): number {
-  return tzOffset(zone, new Date(time)) * millisecondsInMinute;
+/** Intl is slow, and a list's rows keep asking about the same few times. Clocks change on whole minutes. */
+function rememberedByMinute<Fact extends string | number>(
+  lookUp: (time: number, zone: string) => Fact,
+): typeof lookUp {
+  const facts = new LRUCache<string, Fact>({ max: 10_000 });
+  return (time, zone) => {
+    const key = `${Math.floor(time / millisecondsInMinute)} ${zone}`;
+    const fact = facts.get(key) ?? lookUp(time, zone);
+    facts.set(key, fact);
+    return fact;
+  };
 }
+
+const offsetAt = rememberedByMinute((time, zone) => tzOffset(zone, new Date(time)) * millisecondsInMinute);
 
 export function toLocal(instant: Date, zone: string): string {
   return new Date(instant.getTime() + offsetAt(instant.getTime(), zone)).toISOString().slice(0, 16);

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy } from '@bunting/core';
 import { addHours } from 'date-fns/addHours';
-import { and, between, eq, isNull, sql } from 'drizzle-orm';
+import { and, between, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { isAmong } from '../../db/is-among';
 import { events, organizations, signups, spots } from '../../db/schema';
 import { lockEvent } from '../../events/lock-event';
 import { queueEmails } from '../../mail/outbox';
@@ -12,26 +13,46 @@ import { reminderEmail } from '../emails/reminder';
 import { confirmedShifts, isConfirmed, type Shift } from '../shifts';
 import { isReminderDue, LONGEST_NOTICE_HOURS } from './timing';
 
-async function eventsWithRemindersDue({ tx, now }: Work): Promise<Set<string>> {
+/** Few enough that writing their emails holds up neither the server's visitors nor the event's signups. */
+const ADDRESSES_AT_ONCE = 20;
+
+interface Batch {
+  eventId: string;
+  addresses: string[];
+}
+
+function inBatches(eventId: string, dueSpots: Pick<Batch, 'addresses'>[]): Batch[] {
+  const waiting = [...new Set(dueSpots.flatMap(({ addresses }) => addresses))];
+  const batches: Batch[] = [];
+  while (waiting.length > 0) batches.push({ eventId, addresses: waiting.splice(0, ADDRESSES_AT_ONCE) });
+  return batches;
+}
+
+function startsSoonAfter(now: Date): SQL {
+  return between(spots.startsAt, now, addHours(now, LONGEST_NOTICE_HOURS));
+}
+
+async function volunteersToRemind({ tx, now }: Work): Promise<Batch[]> {
   const unreminded = await tx
     .select({
       spot: { eventId: spots.eventId, startsAt: spots.startsAt },
       createdAt: sql`min(${signups.createdAt})`.mapWith(signups.createdAt),
+      addresses: sql<string[]>`json_agg(${signups.email})`,
       zone: organizations.timezone,
     })
     .from(spots)
     .innerJoin(signups, and(eq(signups.spotId, spots.id), isConfirmed, isNull(signups.reminderSentAt)))
     .innerJoin(events, eq(events.id, spots.eventId))
     .innerJoin(organizations, eq(organizations.id, events.orgId))
-    .where(between(spots.startsAt, now, addHours(now, LONGEST_NOTICE_HOURS)))
+    .where(startsSoonAfter(now))
     .groupBy(spots.id, organizations.timezone);
-  return new Set(
-    unreminded.filter((oldest) => isReminderDue(oldest, oldest.zone, now)).map(({ spot }) => spot.eventId),
-  );
+  const due = unreminded.filter((oldest) => isReminderDue(oldest, oldest.zone, now));
+  const byEvent = groupBy(due, ({ spot }) => spot.eventId);
+  return [...byEvent].flatMap(([eventId, dueSpots]) => inBatches(eventId, dueSpots));
 }
 
 /** One reminder for each address and day. It lists all of that day's shifts, lest one seem to be off. */
-async function remindVolunteers(work: Work, eventId: string): Promise<void> {
+async function remindVolunteers(work: Work, { eventId, addresses }: Batch): Promise<void> {
   const { tx, now } = work;
   const event = await lockEvent(tx, eventId, 'update');
   const zone = event.org.timezone;
@@ -40,7 +61,7 @@ async function remindVolunteers(work: Work, eventId: string): Promise<void> {
   const upcoming = await confirmedShifts(
     tx,
     eventId,
-    between(spots.startsAt, now, addHours(now, LONGEST_NOTICE_HOURS)),
+    and(startsSoonAfter(now), isAmong(signups.email, addresses)),
   );
   const reminders = [
     ...groupBy(upcoming, ({ email, spot }) => `${dayIn(spot.startsAt, zone)} ${email}`).values(),
@@ -62,4 +83,4 @@ async function remindVolunteers(work: Work, eventId: string): Promise<void> {
 }
 
 export const queueDueReminders: Sweep = (transact) =>
-  sweepEach(transact, eventsWithRemindersDue, remindVolunteers);
+  sweepEach(transact, volunteersToRemind, remindVolunteers);
