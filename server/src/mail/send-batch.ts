@@ -25,6 +25,7 @@ export interface Attempt {
   error?: unknown;
 }
 
+/** Only a waiting email has a recipient, so `line` holds no others. */
 async function claim(tx: Queries, now: Date): Promise<ClaimedEmail[]> {
   const { rows } = await tx.execute<ClaimedEmail>(sql`
     select id, recipient, content,
@@ -34,7 +35,7 @@ async function claim(tx: Queries, now: Date): Promise<ClaimedEmail[]> {
     where ${isWaiting} and next_attempt_at <= ${now}
       and (topic is null or position = (
         select min(position) from outbox line
-        where line.status = 'waiting' and line.recipient = outbox.recipient and line.topic = outbox.topic
+        where line.recipient = outbox.recipient and line.topic = outbox.topic
       ))
     order by priority, position
     limit ${BATCH_SIZE}

@@ -1,5 +1,5 @@
 import { EMAIL_STATUSES } from '@bunting/core';
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { check, index, integer, json, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { EmailContent } from '../../mail/content';
 import { insertionOrder, instant, primaryId } from './columns';
@@ -28,10 +28,16 @@ export const outbox = pgTable(
   },
   (email) => {
     const isWaiting = sql`${email.status} = 'waiting'`;
+    // Each index words "waiting" so that only its own query can use it. Mail comes in bursts, while the
+    // statistics still say that none waits, and PostgreSQL would then think any of the three as good as another.
     return [
       index('outbox_waiting').on(email.priority, email.position).where(isWaiting),
-      index('outbox_waiting_in_order').on(email.recipient, email.topic, email.position).where(isWaiting),
-      index('outbox_waiting_by_org').on(email.orgId, email.queuedAt).where(isWaiting),
+      index('outbox_waiting_in_order')
+        .on(email.recipient, email.topic, email.position)
+        .where(isNotNull(email.recipient)),
+      index('outbox_waiting_by_org')
+        .on(email.orgId, email.queuedAt)
+        .where(sql`${isWaiting} and ${isNotNull(email.orgId)}`),
       check(
         'outbox_keeps_text_only_while_waiting',
         sql`num_nonnulls(${email.recipient}, ${email.content}) = case when ${isWaiting} then 2 else 0 end`,
