@@ -283,8 +283,8 @@ CREATE INDEX "events_org" ON "events" USING btree ("org_id","starts_at");--> sta
 CREATE INDEX "events_source" ON "events" USING btree ("source_event_id");--> statement-breakpoint
 CREATE INDEX "files_event" ON "files" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "outbox_waiting" ON "outbox" USING btree ("priority","position") WHERE "outbox"."status" = 'waiting';--> statement-breakpoint
-CREATE INDEX "outbox_waiting_in_order" ON "outbox" USING btree ("recipient","topic","position") WHERE "outbox"."status" = 'waiting';--> statement-breakpoint
-CREATE INDEX "outbox_waiting_by_org" ON "outbox" USING btree ("org_id","queued_at") WHERE "outbox"."status" = 'waiting';--> statement-breakpoint
+CREATE INDEX "outbox_waiting_in_order" ON "outbox" USING btree ("recipient","topic","position") WHERE "outbox"."recipient" is not null;--> statement-breakpoint
+CREATE INDEX "outbox_waiting_by_org" ON "outbox" USING btree ("org_id","queued_at") WHERE "outbox"."status" = 'waiting' and "outbox"."org_id" is not null;--> statement-breakpoint
 CREATE INDEX "expenses_event" ON "expenses" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "expenses_receipt" ON "expenses" USING btree ("receipt_file_id");--> statement-breakpoint
 CREATE INDEX "shopping_items_event" ON "shopping_items" USING btree ("event_id");--> statement-breakpoint
