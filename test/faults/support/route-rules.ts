@@ -100,6 +100,7 @@ export const ROUTE_RULES = {
   'GET /events/:eventId/roster.csv': [MEMBERS],
 
   'GET /public/:slug': [ANYONE],
+  'GET /public/:slug/': [ANYONE],
   'POST /public/:slug/signups': [ANYONE, { ...VOLUNTEER, spotIds: [spotId] }],
   'POST /public/:slug/my-signups': [ANYONE, { email: newAddress }],
   'GET /public/:slug/signups': [ANYONE],

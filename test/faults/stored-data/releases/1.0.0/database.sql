@@ -408,142 +408,142 @@ CREATE TABLE public.tokens (
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
 
 COPY drizzle.__drizzle_migrations (id, hash, created_at) FROM stdin;
-1	befbcb36c71146a0f448d41484c5a55cd21184f4229050e2c5d3acc3c3ce740f	1799418520063
+1	bde0c325d182cc2aa37098dc6435aae12a9172ee7cd88e32319fb3fdc0928caa	1799420653894
 \.
 
 COPY public.announcements (id, event_id, "position", subject, body, sent_by, sent_at, recipient_count) FROM stdin;
-5609e80f-cbff-4253-b92c-e64256afb835	6b384a3c-a485-4188-a4d5-a7a930ab101b	1	Rain plan	We are in the gym.	4fccc19b-b243-4480-98a1-37827d1ca4dc	2024-10-01 16:00:00+00	2
+53aaf290-f61f-4ebe-8104-ab99708b0011	371529ad-bfbf-4d41-9ce3-082018131ff8	1	Rain plan	We are in the gym.	90e611b8-23f5-4b04-a51a-ccffe350e84e	2024-10-01 16:00:00+00	2
 \.
 
 COPY public.areas (id, event_id, name, sort, lead_id) FROM stdin;
-96432477-2bce-47f0-9946-7133a40de7e5	6b384a3c-a485-4188-a4d5-a7a930ab101b	Food	0	edd46343-6af4-45cd-9b5a-9a112a2ee16d
-4a402060-4c52-4302-8ec4-373260a939fe	ec30eefb-8516-4b3b-b693-cf64b0a382ae	Food	0	\N
+49c514da-fadc-4082-bd9a-c7172a51b7f5	371529ad-bfbf-4d41-9ce3-082018131ff8	Food	0	de117345-2aba-4a34-818f-42c086aa69b5
+443e5e39-10a3-4018-90ab-5af09458e1d4	4428cb85-9613-4477-ba03-21d378e6b170	Food	0	\N
 \.
 
 COPY public.calendar_items (id, org_id, kind, title, date, "time") FROM stdin;
-53654191-659e-4606-9b6b-689034bef44d	3670df26-f8ab-412e-a5d0-a270edbdb541	board_meeting	October meeting	2024-10-08	19:00
-6222d7fa-5cd9-49fe-9990-82157ae401b3	3670df26-f8ab-412e-a5d0-a270edbdb541	school_date	Picture day	2024-10-15	\N
-be4037ff-8473-44d3-a6b1-de4ed80afc23	3670df26-f8ab-412e-a5d0-a270edbdb541	deadline	Permit due	2024-10-18	\N
+a5c435cd-a7f6-4276-aa3c-4c03d351a727	7f37ae9a-0626-4688-bd24-46188f8bd168	board_meeting	October meeting	2024-10-08	19:00
+49a7b9b2-0708-4b6e-82f7-4d7700dc434d	7f37ae9a-0626-4688-bd24-46188f8bd168	school_date	Picture day	2024-10-15	\N
+ef74094f-d67a-4830-927e-11b32b841032	7f37ae9a-0626-4688-bd24-46188f8bd168	deadline	Permit due	2024-10-18	\N
 \.
 
 COPY public.contacts (id, org_id, kind, name, company, email, phone, notes) FROM stdin;
-6649b3e8-883d-43ef-b007-a054abad0f93	3670df26-f8ab-412e-a5d0-a270edbdb541	vendor	Sam Ortiz	Bounce Co.			
-dd6f034a-046d-4afb-8d43-8ba0e947dd76	3670df26-f8ab-412e-a5d0-a270edbdb541	donor	Maeve O'Brien				Prizes 🎈\nAsk in May
+4d062369-1ddf-43ab-80bf-0d693153044b	7f37ae9a-0626-4688-bd24-46188f8bd168	vendor	Sam Ortiz	Bounce Co.			
+0bb4ae25-ba7e-486d-ac43-42b5af653082	7f37ae9a-0626-4688-bd24-46188f8bd168	donor	Maeve O'Brien				Prizes 🎈\nAsk in May
 \.
 
 COPY public.email_withdrawals (email_id) FROM stdin;
-466c57b6-050b-4388-b1d4-a7b4cda5f171
-87881a30-d10b-4b6b-9b69-be777a926a7d
+e5de5bc5-b4f9-4279-bb9b-ccef0651131a
+78e8dbe3-f964-4584-9cef-a62fd4525c4d
 \.
 
 COPY public.events (id, org_id, title, starts_at, ends_at, location, description, budget_total_cents, signup_slug, link_replaced_at, signups_open, source_event_id, created_by, contact_id) FROM stdin;
-6b384a3c-a485-4188-a4d5-a7a930ab101b	3670df26-f8ab-412e-a5d0-a270edbdb541	Fall Carnival	2024-10-26 18:00:00+00	2024-10-26 22:00:00+00	Gym	Games for all ages	50000	fall-carnival-8d9a77f3688be7cf3529	\N	t	\N	4fccc19b-b243-4480-98a1-37827d1ca4dc	4fccc19b-b243-4480-98a1-37827d1ca4dc
-ec30eefb-8516-4b3b-b693-cf64b0a382ae	3670df26-f8ab-412e-a5d0-a270edbdb541	Winter Carnival	2024-12-07 19:00:00+00	2024-12-07 23:00:00+00	Gym	Games for all ages	50000	winter-carnival-9e28a5898c3c61e5ed26	\N	t	6b384a3c-a485-4188-a4d5-a7a930ab101b	4fccc19b-b243-4480-98a1-37827d1ca4dc	4fccc19b-b243-4480-98a1-37827d1ca4dc
+371529ad-bfbf-4d41-9ce3-082018131ff8	7f37ae9a-0626-4688-bd24-46188f8bd168	Fall Carnival	2024-10-26 18:00:00+00	2024-10-26 22:00:00+00	Gym	Games for all ages	50000	fall-carnival-e697f9f5ea93a57facfe	\N	t	\N	90e611b8-23f5-4b04-a51a-ccffe350e84e	90e611b8-23f5-4b04-a51a-ccffe350e84e
+4428cb85-9613-4477-ba03-21d378e6b170	7f37ae9a-0626-4688-bd24-46188f8bd168	Winter Carnival	2024-12-07 19:00:00+00	2024-12-07 23:00:00+00	Gym	Games for all ages	50000	winter-carnival-47be525e8b43dfed9f80	\N	t	371529ad-bfbf-4d41-9ce3-082018131ff8	90e611b8-23f5-4b04-a51a-ccffe350e84e	90e611b8-23f5-4b04-a51a-ccffe350e84e
 \.
 
 COPY public.expenses (id, event_id, "position", shopping_item_id, description, amount_cents, paid_by, receipt_file_id, spent_on) FROM stdin;
-0b21f812-7391-4144-9a9b-5d85977a7b96	6b384a3c-a485-4188-a4d5-a7a930ab101b	1	\N	Deposit	10000	4fccc19b-b243-4480-98a1-37827d1ca4dc	28a2f50a-b644-4314-856d-e0e702f7a920	2024-10-01
-2d72316a-62cc-4d5e-9a48-1ebc5ce80f16	6b384a3c-a485-4188-a4d5-a7a930ab101b	2	42b6a26d-f4ba-46aa-85d2-df9b75924e85	Ice	2000	4fccc19b-b243-4480-98a1-37827d1ca4dc	\N	2024-10-01
+a9891bc9-5833-423a-81bb-c8653c8f4ddb	371529ad-bfbf-4d41-9ce3-082018131ff8	1	\N	Deposit	10000	90e611b8-23f5-4b04-a51a-ccffe350e84e	07bb1bc2-7155-4d81-aa72-763c55f9bd26	2024-10-01
+a7801a49-c910-4c55-b6a1-3cf4d5ad24cf	371529ad-bfbf-4d41-9ce3-082018131ff8	2	c28591ef-550a-400d-8b36-6065db0ad39d	Ice	2000	90e611b8-23f5-4b04-a51a-ccffe350e84e	\N	2024-10-01
 \.
 
 COPY public.files (id, event_id, "position", kind, name, mime, size_bytes, storage_key, note_text, added_by) FROM stdin;
-d52e3dc9-ce7c-4d77-badd-b2b11b4d928f	6b384a3c-a485-4188-a4d5-a7a930ab101b	1	note	Ideas	text/plain	20	\N	More shade next year	4fccc19b-b243-4480-98a1-37827d1ca4dc
-e2e89f04-cd13-4b83-ab4a-ada5992ece40	6b384a3c-a485-4188-a4d5-a7a930ab101b	2	contract	rental.pdf	application/pdf	599	708d98ac-5778-43a1-9378-31d1515b6e0c	\N	4fccc19b-b243-4480-98a1-37827d1ca4dc
-6fd1368a-6048-4e75-b985-9fbde77440b8	6b384a3c-a485-4188-a4d5-a7a930ab101b	3	flyer	flyer.png	image/png	94	51ec3ee3-97c8-4db0-bfb3-0e39a678a06d	\N	4fccc19b-b243-4480-98a1-37827d1ca4dc
-85b3c393-e776-4c8b-b9ca-5102e9d32de7	6b384a3c-a485-4188-a4d5-a7a930ab101b	4	photo	booth.jpg	image/jpeg	269	c8ded3d6-c964-4f3d-8fd9-a4bc46f99089	\N	4fccc19b-b243-4480-98a1-37827d1ca4dc
-28a2f50a-b644-4314-856d-e0e702f7a920	6b384a3c-a485-4188-a4d5-a7a930ab101b	5	receipt	deposit.jpg	image/jpeg	269	c346116b-c6f1-4dd8-aa23-29ab42eadc00	\N	4fccc19b-b243-4480-98a1-37827d1ca4dc
+04244e9d-a64d-4f68-9b9d-ff63bea0ecf6	371529ad-bfbf-4d41-9ce3-082018131ff8	1	note	Ideas	text/plain	20	\N	More shade next year	90e611b8-23f5-4b04-a51a-ccffe350e84e
+35f87d7a-7da9-46ba-b76f-9e2609d02cae	371529ad-bfbf-4d41-9ce3-082018131ff8	2	contract	rental.pdf	application/pdf	599	eb94f1e2-f6f5-4744-8df1-45f3701ea940	\N	90e611b8-23f5-4b04-a51a-ccffe350e84e
+c6bf05fe-27ed-4777-a632-b67658e9778a	371529ad-bfbf-4d41-9ce3-082018131ff8	3	flyer	flyer.png	image/png	94	ab8facb5-151c-4b9c-b1ae-33d2526c7de9	\N	90e611b8-23f5-4b04-a51a-ccffe350e84e
+1a5f4368-bd40-46d9-b609-39325f34e051	371529ad-bfbf-4d41-9ce3-082018131ff8	4	photo	booth.jpg	image/jpeg	269	a083c549-253b-4c83-94bc-031e07823eb0	\N	90e611b8-23f5-4b04-a51a-ccffe350e84e
+07bb1bc2-7155-4d81-aa72-763c55f9bd26	371529ad-bfbf-4d41-9ce3-082018131ff8	5	receipt	deposit.jpg	image/jpeg	269	6ca794e5-e078-42aa-b8e4-0197f82bc85e	\N	90e611b8-23f5-4b04-a51a-ccffe350e84e
 \.
 
 COPY public.members (id, org_id, user_id, email, name, role, status, push_token, notification_settings) FROM stdin;
-2d9176d9-7044-431e-9d59-fb680b0d9a17	3670df26-f8ab-412e-a5d0-a270edbdb541	priya@example.org	priya@example.org	Priya Nair	admin	active	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
-4fccc19b-b243-4480-98a1-37827d1ca4dc	3670df26-f8ab-412e-a5d0-a270edbdb541	jordan@example.org	jordan@example.org	Jordan Miles	editor	active	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
-a9884b0e-e9b2-4580-b691-0289ff326338	3670df26-f8ab-412e-a5d0-a270edbdb541	\N	dana@example.org	Dana Cho	editor	invited	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
-6a762879-6a2d-4a3d-8f05-0ec93971b1db	3670df26-f8ab-412e-a5d0-a270edbdb541	\N	lee@example.org	Lee Park	viewer	removed	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
-edd46343-6af4-45cd-9b5a-9a112a2ee16d	3670df26-f8ab-412e-a5d0-a270edbdb541	alex@example.org	alex@example.org	Alex Rivera	viewer	active	\N	{"due": true, "email": false, "assigned": true, "eventChanged": true}
+e0902e4e-99b8-4941-bd54-47071e846cb6	7f37ae9a-0626-4688-bd24-46188f8bd168	priya@example.org	priya@example.org	Priya Nair	admin	active	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
+90e611b8-23f5-4b04-a51a-ccffe350e84e	7f37ae9a-0626-4688-bd24-46188f8bd168	jordan@example.org	jordan@example.org	Jordan Miles	editor	active	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
+9c6635c6-31c4-4625-8938-42566177ae2f	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	dana@example.org	Dana Cho	editor	invited	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
+fa093897-97f3-4a04-9aa6-50fd1c406f41	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	lee@example.org	Lee Park	viewer	removed	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
+de117345-2aba-4a34-818f-42c086aa69b5	7f37ae9a-0626-4688-bd24-46188f8bd168	alex@example.org	alex@example.org	Alex Rivera	viewer	active	\N	{"due": true, "email": false, "assigned": true, "eventChanged": true}
 \.
 
 COPY public.notifications (id, member_id, event_id, "position", type, subject, ref_id, title, body, created_at, read, delivered_at, email_at) FROM stdin;
-cd40fa09-9d9a-42a1-8cb7-fdb2b29b7994	edd46343-6af4-45cd-9b5a-9a112a2ee16d	6b384a3c-a485-4188-a4d5-a7a930ab101b	1	assigned	task	79329715-a5a0-4e9d-b9cd-99ea25c166f6	You were assigned: Buy plates	Fall Carnival · Due Fri, Oct 25	2024-10-01 16:00:00+00	f	\N	\N
-eb819f20-dc04-40c9-829d-0c44c8490ed1	edd46343-6af4-45cd-9b5a-9a112a2ee16d	6b384a3c-a485-4188-a4d5-a7a930ab101b	2	assigned	shopping_item	849782e6-f670-4bfb-9468-7a2bd3b5728f	You were assigned: Plates	Fall Carnival · To buy at Costco	2024-10-01 16:00:00+00	f	\N	\N
-f01d695a-a585-4b33-8719-494740b5d7c8	edd46343-6af4-45cd-9b5a-9a112a2ee16d	6b384a3c-a485-4188-a4d5-a7a930ab101b	3	event_changed	event	6b384a3c-a485-4188-a4d5-a7a930ab101b	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	\N	\N
-19002902-c6a7-48a8-a36c-f142a05da0eb	edd46343-6af4-45cd-9b5a-9a112a2ee16d	6b384a3c-a485-4188-a4d5-a7a930ab101b	6	due	task	79329715-a5a0-4e9d-b9cd-99ea25c166f6	Due today: Buy plates	Fall Carnival	2024-10-25 13:00:00+00	f	\N	\N
-edbef958-eeb1-4490-9ede-2c24c874bb7c	a9884b0e-e9b2-4580-b691-0289ff326338	6b384a3c-a485-4188-a4d5-a7a930ab101b	4	event_changed	event	6b384a3c-a485-4188-a4d5-a7a930ab101b	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	2024-10-25 13:00:00+00	\N
-5ba6e20f-c795-4cc2-b78b-d5f35844ca9e	2d9176d9-7044-431e-9d59-fb680b0d9a17	6b384a3c-a485-4188-a4d5-a7a930ab101b	5	event_changed	event	6b384a3c-a485-4188-a4d5-a7a930ab101b	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	2024-10-25 13:00:00+00	\N
+58f7aae0-0b1b-4921-8dcb-4d1d9a4dafd2	de117345-2aba-4a34-818f-42c086aa69b5	371529ad-bfbf-4d41-9ce3-082018131ff8	1	assigned	task	e07d95d6-813f-4298-865d-d9b9105a288b	You were assigned: Buy plates	Fall Carnival · Due Fri, Oct 25	2024-10-01 16:00:00+00	f	\N	\N
+955b989f-9988-4263-be64-f195a4f4ba47	de117345-2aba-4a34-818f-42c086aa69b5	371529ad-bfbf-4d41-9ce3-082018131ff8	2	assigned	shopping_item	b8b6172e-83b1-4c30-a8e4-91123ca0f18f	You were assigned: Plates	Fall Carnival · To buy at Costco	2024-10-01 16:00:00+00	f	\N	\N
+6b0983e4-ec31-40b4-ab4e-9017c30c2cd5	de117345-2aba-4a34-818f-42c086aa69b5	371529ad-bfbf-4d41-9ce3-082018131ff8	3	event_changed	event	371529ad-bfbf-4d41-9ce3-082018131ff8	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	\N	\N
+d0b0a288-47a7-428b-8a38-fd84fa2b8ab8	de117345-2aba-4a34-818f-42c086aa69b5	371529ad-bfbf-4d41-9ce3-082018131ff8	6	due	task	e07d95d6-813f-4298-865d-d9b9105a288b	Due today: Buy plates	Fall Carnival	2024-10-25 13:00:00+00	f	\N	\N
+36da8780-5caf-472f-971d-26085fb708db	9c6635c6-31c4-4625-8938-42566177ae2f	371529ad-bfbf-4d41-9ce3-082018131ff8	4	event_changed	event	371529ad-bfbf-4d41-9ce3-082018131ff8	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	2024-10-25 13:00:00+00	\N
+146fef5e-6664-41c2-a9ff-3310c865693e	e0902e4e-99b8-4941-bd54-47071e846cb6	371529ad-bfbf-4d41-9ce3-082018131ff8	5	event_changed	event	371529ad-bfbf-4d41-9ce3-082018131ff8	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	2024-10-25 13:00:00+00	\N
 \.
 
 COPY public.organizations (id, name, timezone, currency, created_at) FROM stdin;
-3670df26-f8ab-412e-a5d0-a270edbdb541	Maple Grove PTO	America/New_York	USD	2024-10-01 16:00:00+00
+7f37ae9a-0626-4688-bd24-46188f8bd168	Maple Grove PTO	America/New_York	USD	2024-10-01 16:00:00+00
 \.
 
 COPY public.outbox (id, "position", kind, org_id, topic, priority, recipient, content, status, attempts, queued_at, next_attempt_at, expires_at, settled_at) FROM stdin;
-bc13ac1a-9573-4d88-956a-3aaac6b64a53	1	invitation	3670df26-f8ab-412e-a5d0-a270edbdb541	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-65c093c1-819b-4a47-80fe-f8dfbdeab75e	2	invitation	3670df26-f8ab-412e-a5d0-a270edbdb541	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-0dd5a33a-4951-4558-b27d-c35ca1202fe4	3	invitation	3670df26-f8ab-412e-a5d0-a270edbdb541	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-bf23a9ea-a81e-469a-8dbc-34fc86a5288b	4	invitation	3670df26-f8ab-412e-a5d0-a270edbdb541	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-04abe8de-4a06-4ff5-ad47-0820256cc017	5	confirmation	3670df26-f8ab-412e-a5d0-a270edbdb541	6b384a3c-a485-4188-a4d5-a7a930ab101b	0	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-3e5bfef1-959a-44db-a5bd-7a80c110586a	6	confirmation	3670df26-f8ab-412e-a5d0-a270edbdb541	6b384a3c-a485-4188-a4d5-a7a930ab101b	0	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-28ddad42-cc46-411a-abaf-d6dd9910dc26	15	notifications	3670df26-f8ab-412e-a5d0-a270edbdb541	\N	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-28 13:00:00+00	2024-10-25 13:00:00+00
-cefcf223-1d29-429b-a6f0-2cd97eeb9f72	7	cancellation	3670df26-f8ab-412e-a5d0-a270edbdb541	6b384a3c-a485-4188-a4d5-a7a930ab101b	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-cd3d1d2e-a96c-4ae9-aa3e-3f826d18b766	11	announcement	3670df26-f8ab-412e-a5d0-a270edbdb541	6b384a3c-a485-4188-a4d5-a7a930ab101b	2	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-55833886-c420-49bb-8a09-fca1cd138f46	12	announcement	3670df26-f8ab-412e-a5d0-a270edbdb541	6b384a3c-a485-4188-a4d5-a7a930ab101b	2	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-466c57b6-050b-4388-b1d4-a7b4cda5f171	17	sign_in_code	\N	\N	0	\N	\N	withdrawn	2	2024-10-25 13:00:00+00	2024-10-25 13:00:01+00	2024-10-25 13:10:00+00	2024-10-25 13:30:00+00
-b26c0c56-7aa1-45fd-bd60-330fb00a96d6	20	sign_in_code	\N	\N	0	dana@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to sign in","heading":"Here is your code","blocks":[{"type":"code","text":"181995"},{"type":"paragraph","text":"Enter it in Bunting to sign in. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
-0b16d152-71ab-4fc5-9990-cc0d6a5a9f71	8	confirmation	3670df26-f8ab-412e-a5d0-a270edbdb541	6b384a3c-a485-4188-a4d5-a7a930ab101b	0	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-c216f5ef-181c-45be-af6e-381aca365c69	9	change	3670df26-f8ab-412e-a5d0-a270edbdb541	6b384a3c-a485-4188-a4d5-a7a930ab101b	1	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-842e09e0-9238-49af-899e-27d6a76da554	10	change	3670df26-f8ab-412e-a5d0-a270edbdb541	6b384a3c-a485-4188-a4d5-a7a930ab101b	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-571acfb1-ada7-46e6-8acf-08c37564caff	13	reminder	3670df26-f8ab-412e-a5d0-a270edbdb541	6b384a3c-a485-4188-a4d5-a7a930ab101b	1	\N	\N	refused	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-26 18:00:00+00	2024-10-25 13:00:00+00
-97ba6d3c-b9cc-43dc-9b20-3cb1f9f743a1	14	reminder	3670df26-f8ab-412e-a5d0-a270edbdb541	6b384a3c-a485-4188-a4d5-a7a930ab101b	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-26 18:00:00+00	2024-10-25 13:00:00+00
-91217bb1-cd5d-410c-b1a6-b23bcf36841d	16	notifications	3670df26-f8ab-412e-a5d0-a270edbdb541	\N	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-28 13:00:00+00	2024-10-25 13:00:00+00
-e869829e-de3c-46e2-be7b-e2164290d9cb	18	sign_in_code	\N	\N	0	\N	\N	expired	2	2024-10-25 13:00:00+00	2024-10-25 13:00:01+00	2024-10-25 13:10:00+00	2024-10-25 13:30:00+00
-87881a30-d10b-4b6b-9b69-be777a926a7d	19	sign_in_code	\N	\N	0	dana@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to sign in","heading":"Here is your code","blocks":[{"type":"code","text":"707040"},{"type":"paragraph","text":"Enter it in Bunting to sign in. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
-dc7b4d9c-efca-44c8-848e-aa6486695b95	21	sign_in_code	\N	\N	0	noor@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to start Elm PTA","heading":"Here is your code","blocks":[{"type":"code","text":"030120"},{"type":"paragraph","text":"Enter it in Bunting to start Elm PTA. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
-37fc98a7-1cb7-4fd5-a5e1-1661039a7501	22	confirmation	3670df26-f8ab-412e-a5d0-a270edbdb541	6b384a3c-a485-4188-a4d5-a7a930ab101b	0	pat@example.org	{"heading":"You're signed up, Pat Lee","blocks":[{"type":"paragraph","text":"Thank you for helping with Fall Carnival!"},{"type":"card","title":"Ring toss","lines":["Saturday, October 26, 2024","2:00–6:00 PM EDT","Gym","For Pat Lee"],"links":[{"label":"Change","url":"https://bunting.example.org/change/uRrcVEXRiLCxXJ4gyuoLote47au3WxAy"},{"label":"Cancel","url":"https://bunting.example.org/cancel/uRrcVEXRiLCxXJ4gyuoLote47au3WxAy"}]}],"calendar":{"method":"REQUEST","entries":[{"uid":"e3cf820c-437d-4069-b7c1-e985c620f9a3@bunting","sequence":0,"stampedAt":"2024-10-25T13:30:00.000Z","startsAt":"2024-10-26T18:00:00.000Z","endsAt":"2024-10-26T22:00:00.000Z","summary":"Ring toss – Fall Carnival","location":"Gym","description":"","organizer":{"name":"Maple Grove PTO","email":"jordan@example.org"},"attendee":{"name":"Pat Lee","email":"pat@example.org"}}]},"senderName":"Maple Grove PTO","recipientName":"Pat Lee","replyTo":{"name":"Jordan Miles","address":"jordan@example.org"},"language":"en","subject":"You're signed up: Fall Carnival, Sat, Oct 26","footer":"You get this because you signed up to help Maple Grove PTO. Questions? Reply to reach Jordan Miles."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-28 13:30:00+00	\N
+acdd8e4e-99c7-4be5-8384-548eae885915	1	invitation	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+c6581369-ca54-4e59-abfd-a92d4709ccd8	2	invitation	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+97955eb4-d680-4724-a26a-fa7726b2a492	4	invitation	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+7d60c17c-83ed-4e06-9848-6ea35375a170	3	invitation	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+6199b530-021d-4f20-a694-50a46283c7db	5	confirmation	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	0	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+c2124704-8e5f-4b00-a4f9-dce9f0d291bc	6	confirmation	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	0	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+3a30058a-985a-4d23-9d0f-d7f1dc8e4d92	11	announcement	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	2	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+95bae5ee-44fd-4587-8969-0cedcf34ff2c	7	cancellation	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+e5de5bc5-b4f9-4279-bb9b-ccef0651131a	17	sign_in_code	\N	\N	0	\N	\N	withdrawn	2	2024-10-25 13:00:00+00	2024-10-25 13:00:01+00	2024-10-25 13:10:00+00	2024-10-25 13:30:00+00
+78e8dbe3-f964-4584-9cef-a62fd4525c4d	19	sign_in_code	\N	\N	0	dana@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to sign in","heading":"Here is your code","blocks":[{"type":"code","text":"105851"},{"type":"paragraph","text":"Enter it in Bunting to sign in. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
+44a629e2-340e-4c53-9eb0-52ae278909b2	21	sign_in_code	\N	\N	0	noor@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to start Elm PTA","heading":"Here is your code","blocks":[{"type":"code","text":"803294"},{"type":"paragraph","text":"Enter it in Bunting to start Elm PTA. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
+a656bbe7-c155-4cb4-a186-b17c670f8b80	8	confirmation	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	0	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+c6622499-3f5a-4069-a88b-612964ec0cd5	9	change	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	1	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+0d118e8d-3710-43e1-8904-ad07a51deeb8	10	change	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+bdd1764e-b670-45d6-be71-42565d50343f	15	notifications	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-28 13:00:00+00	2024-10-25 13:00:00+00
+b36926fd-7672-4067-ba66-6c4eee95ad4b	16	notifications	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-28 13:00:00+00	2024-10-25 13:00:00+00
+529701c4-4256-4abd-b223-167a3a583030	18	sign_in_code	\N	\N	0	\N	\N	expired	2	2024-10-25 13:00:00+00	2024-10-25 13:00:01+00	2024-10-25 13:10:00+00	2024-10-25 13:30:00+00
+1b44fc86-0daf-46d6-a480-0dab4fa39f5c	20	sign_in_code	\N	\N	0	dana@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to sign in","heading":"Here is your code","blocks":[{"type":"code","text":"980311"},{"type":"paragraph","text":"Enter it in Bunting to sign in. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
+ebedbd06-f93f-4660-be44-628373e4ea34	12	announcement	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	2	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+ee8d822b-a33e-4241-97d1-af29bdd5cffb	13	reminder	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	1	\N	\N	refused	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-26 18:00:00+00	2024-10-25 13:00:00+00
+43ce0f3b-7084-409d-9a37-2fd6712f7ee1	14	reminder	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-26 18:00:00+00	2024-10-25 13:00:00+00
+30c0bb38-ae5e-4004-9089-73e9de2304e3	22	confirmation	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	0	pat@example.org	{"heading":"You're signed up, Pat Lee","blocks":[{"type":"paragraph","text":"Thank you for helping with Fall Carnival!"},{"type":"card","title":"Ring toss","lines":["Saturday, October 26, 2024","2:00–6:00 PM EDT","Gym","For Pat Lee"],"links":[{"label":"Change","url":"https://bunting.example.org/change/GWMgTkBBf9nzGrB8QxoR30RYl3huapab"},{"label":"Cancel","url":"https://bunting.example.org/cancel/GWMgTkBBf9nzGrB8QxoR30RYl3huapab"}]}],"calendar":{"method":"REQUEST","entries":[{"uid":"4ab376e0-cc88-47a9-a719-a71173da27eb@bunting","sequence":0,"stampedAt":"2024-10-25T13:30:00.000Z","startsAt":"2024-10-26T18:00:00.000Z","endsAt":"2024-10-26T22:00:00.000Z","summary":"Ring toss – Fall Carnival","location":"Gym","description":"","organizer":{"name":"Maple Grove PTO","email":"jordan@example.org"},"attendee":{"name":"Pat Lee","email":"pat@example.org"}}]},"senderName":"Maple Grove PTO","recipientName":"Pat Lee","replyTo":{"name":"Jordan Miles","address":"jordan@example.org"},"language":"en","subject":"You're signed up: Fall Carnival, Sat, Oct 26","footer":"You get this because you signed up to help Maple Grove PTO. Questions? Reply to reach Jordan Miles."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-28 13:30:00+00	\N
 \.
 
 COPY public.quota_uses (id, key, used_at) FROM stdin;
-19689bb1-ff5f-403f-9691-73fde20111a5	codes:dana@example.org	2024-10-25 13:00:00+00
-f4b3ee5b-c42e-47f0-a43e-049e90a7d1d5	codes:dana@example.org	2024-10-25 13:00:00+00
-6c90b792-d41c-4011-b1b4-852d40cd53aa	codes:dana@example.org	2024-10-25 13:30:00+00
-ce36b0db-e5c3-4d93-a266-9e94fe1ce5dd	codes:dana@example.org	2024-10-25 13:30:00+00
-a7694624-3978-407d-9201-b1776354d954	codes:noor@example.org	2024-10-25 13:30:00+00
-bb5cffb7-1d3b-438f-83ec-e0d976c0a06e	signups:pat@example.org	2024-10-25 13:30:00+00
+ff0c0bdd-344e-44f9-9100-f7e5d712c0d8	codes:dana@example.org	2024-10-25 13:00:00+00
+471aa0f9-cfe0-40b4-8d58-49d7e581afc0	codes:dana@example.org	2024-10-25 13:00:00+00
+74cac460-1b1f-4505-9b06-5903243a91f8	codes:dana@example.org	2024-10-25 13:30:00+00
+2348c6c9-c456-4146-ab7a-c7634e76177d	codes:dana@example.org	2024-10-25 13:30:00+00
+b77dd036-a993-438d-b7bc-b8fd85194976	codes:noor@example.org	2024-10-25 13:30:00+00
+20ac25f7-6316-4839-be5a-544530523586	signups:pat@example.org	2024-10-25 13:30:00+00
 \.
 
 COPY public.shopping_items (id, event_id, "position", store, name, quantity, est_cost_cents, buyer_id, bought, actual_cost_cents) FROM stdin;
-849782e6-f670-4bfb-9468-7a2bd3b5728f	6b384a3c-a485-4188-a4d5-a7a930ab101b	1	Costco	Plates		8000	edd46343-6af4-45cd-9b5a-9a112a2ee16d	f	\N
-42b6a26d-f4ba-46aa-85d2-df9b75924e85	6b384a3c-a485-4188-a4d5-a7a930ab101b	2		Ice		1500	\N	t	2000
-5b3efb53-8b6c-423e-b0a6-a805de786902	ec30eefb-8516-4b3b-b693-cf64b0a382ae	3	Costco	Plates		8000	\N	f	\N
-c6026f16-9d75-4f6c-a1ff-ddf66455b820	ec30eefb-8516-4b3b-b693-cf64b0a382ae	4		Ice		1500	\N	f	\N
+b8b6172e-83b1-4c30-a8e4-91123ca0f18f	371529ad-bfbf-4d41-9ce3-082018131ff8	1	Costco	Plates		8000	de117345-2aba-4a34-818f-42c086aa69b5	f	\N
+c28591ef-550a-400d-8b36-6065db0ad39d	371529ad-bfbf-4d41-9ce3-082018131ff8	2		Ice		1500	\N	t	2000
+7ba85841-07d4-4e82-abe5-e15739e679d7	4428cb85-9613-4477-ba03-21d378e6b170	3	Costco	Plates		8000	\N	f	\N
+ca69a1d5-a7e6-4251-9305-9930edceda52	4428cb85-9613-4477-ba03-21d378e6b170	4		Ice		1500	\N	f	\N
 \.
 
 COPY public.sign_in_codes (id, email, hash, wrong_tries, expires_at, pending_group) FROM stdin;
-b26c0c56-7aa1-45fd-bd60-330fb00a96d6	dana@example.org	9f738e86bc2d4f31b052a0ee60ba71a98c67bee4a60684f22a227b8e7a608e6e	0	2024-10-25 13:40:00+00	\N
-dc7b4d9c-efca-44c8-848e-aa6486695b95	noor@example.org	a89a4d364f57a5690fa632eea76b9ea08799558f1ba439ac9cf5c31a3af1dd04	0	2024-10-25 13:40:00+00	{"name":"Elm PTA","timezone":"America/Chicago","currency":"USD","adminName":"Noor Aziz"}
+1b44fc86-0daf-46d6-a480-0dab4fa39f5c	dana@example.org	a9f376f139962d8520a3e7ec98446d67cffc48d4f8e0a740d5e8da4fb9cb2a20	0	2024-10-25 13:40:00+00	\N
+44a629e2-340e-4c53-9eb0-52ae278909b2	noor@example.org	96b83480102d9015e2e1b089f31cb05e925aa559386f220bf2ecfe088f0778fb	0	2024-10-25 13:40:00+00	{"name":"Elm PTA","timezone":"America/Chicago","currency":"USD","adminName":"Noor Aziz"}
 \.
 
 COPY public.signups (id, spot_id, submission_id, "position", name, email, phone, comment, places, language, cancel_token, status, calendar_sequence, browser_key_hash, confirmation_email_id, reminder_email_id, reminder_sent_at, created_at) FROM stdin;
-5ab418cd-5ed4-463a-aa08-acf5b666271a	5b9ac412-9add-4ec1-8f38-5b7097d09fcc	a756fe1f-33b9-42b8-a7b3-71bc93f1d2fc	2	Kim Tran	kim@example.org	\N	\N	1	en	bbmejms2AysBboz8cAyulOs7I22CCpbY	cancelled	0	61a3c42b3a2e4d2707be53dd92f872c7e373a17bc77b13da34e14bde577a3353	3e5bfef1-959a-44db-a5bd-7a80c110586a	\N	\N	2024-10-01 16:00:00+00
-65d7d587-f4bd-40c9-9a9d-9a89818cf9ee	5b9ac412-9add-4ec1-8f38-5b7097d09fcc	4e9f67b3-9de6-41ab-958f-43377e68e770	1	Robin Shah	typo@example.org	\N	\N	1	en	5d77qNwXVW7SBKkJJBb7exUkYArbRkVk	confirmed	1	0e040dde55383c6ec7ae609d41f7fadcc13afedd8546c5514ff8144b491d50ff	04abe8de-4a06-4ff5-ad47-0820256cc017	571acfb1-ada7-46e6-8acf-08c37564caff	2024-10-25 13:00:00+00	2024-10-01 16:00:00+00
-a99014c4-ddff-4c49-8697-c9188e1779c9	5b9ac412-9add-4ec1-8f38-5b7097d09fcc	2bfa2570-d8d0-4cc2-9988-db2196f506b2	3	José Núñez	jose@example.org	555-0100	With my son	2	es	a0RhznuseoBxM6o_S8m5UMNlLeA3FjBN	confirmed	1	05251a8b489a4c86d4eafaac1bca70502c16a2a5d690fe748eb37b3be5d7ad42	0b16d152-71ab-4fc5-9990-cc0d6a5a9f71	97ba6d3c-b9cc-43dc-9b20-3cb1f9f743a1	2024-10-25 13:00:00+00	2024-10-01 16:00:00+00
-e3cf820c-437d-4069-b7c1-e985c620f9a3	5b9ac412-9add-4ec1-8f38-5b7097d09fcc	08b401d5-82c3-4920-a28c-3a020ef4aec7	4	Pat Lee	pat@example.org	\N	\N	1	en	uRrcVEXRiLCxXJ4gyuoLote47au3WxAy	confirmed	0	805bd199406aac0445a13607e2f7ee0b92b04ddf302e7c65dc1b408be4724d30	37fc98a7-1cb7-4fd5-a5e1-1661039a7501	\N	\N	2024-10-25 13:30:00+00
+3b1a1751-3b3f-4476-8ded-b88bf0450c5c	6c16126b-c74d-470d-abda-6f98b2a721c3	eed72deb-b5bd-40dd-a022-7ff4622f75cc	2	Kim Tran	kim@example.org	\N	\N	1	en	yuKkwk7Jm6rmnqV8B3oONxs_brz8mwXL	cancelled	0	1ebe5fe2dd6022b829060ac564d26fbced18385dfe94de532e99dcbce745a332	c2124704-8e5f-4b00-a4f9-dce9f0d291bc	\N	\N	2024-10-01 16:00:00+00
+1fb04c8a-3e0f-430e-b555-7bbbe14531d1	6c16126b-c74d-470d-abda-6f98b2a721c3	5d145641-1b6f-4a39-a1ef-85cd8b968761	1	Robin Shah	typo@example.org	\N	\N	1	en	Uw3RD9poHTGlpgRWNrEsR9Jn5ob6szpK	confirmed	1	4c1dce23d693d831c81a82f97b143afb8c375efac524e38d2432c527d00bfc0a	6199b530-021d-4f20-a694-50a46283c7db	ee8d822b-a33e-4241-97d1-af29bdd5cffb	2024-10-25 13:00:00+00	2024-10-01 16:00:00+00
+5eb6b5ba-c709-4095-ac12-cee96d2120c8	6c16126b-c74d-470d-abda-6f98b2a721c3	87e237c9-a430-4298-8d6b-8400abd2ee73	3	José Núñez	jose@example.org	555-0100	With my son	2	es	bvKjTNE1olCy907ko1TFna_HFrKdYn93	confirmed	1	9dca9c03a5adeb4eb68a44a2613b52ec57fd83fc20f16cd4d643b6243dc9fdfb	a656bbe7-c155-4cb4-a186-b17c670f8b80	43ce0f3b-7084-409d-9a37-2fd6712f7ee1	2024-10-25 13:00:00+00	2024-10-01 16:00:00+00
+4ab376e0-cc88-47a9-a719-a71173da27eb	6c16126b-c74d-470d-abda-6f98b2a721c3	c04b71ef-e7c6-4a73-8b53-4bd11df33f89	4	Pat Lee	pat@example.org	\N	\N	1	en	GWMgTkBBf9nzGrB8QxoR30RYl3huapab	confirmed	0	f7181766d41644478567a49f86914a14f874f3e1f96157b022ee35015f390beb	30c0bb38-ae5e-4004-9089-73e9de2304e3	\N	\N	2024-10-25 13:30:00+00
 \.
 
 COPY public.spots (id, event_id, area_id, "position", title, instructions, starts_at, ends_at, needed) FROM stdin;
-5b9ac412-9add-4ec1-8f38-5b7097d09fcc	6b384a3c-a485-4188-a4d5-a7a930ab101b	\N	1	Ring toss		2024-10-26 18:00:00+00	2024-10-26 22:00:00+00	5
-a109b483-0b2f-4a7d-a8e5-1137eb75b684	ec30eefb-8516-4b3b-b693-cf64b0a382ae	\N	2	Ring toss		2024-12-07 19:00:00+00	2024-12-07 23:00:00+00	5
+6c16126b-c74d-470d-abda-6f98b2a721c3	371529ad-bfbf-4d41-9ce3-082018131ff8	\N	1	Ring toss		2024-10-26 18:00:00+00	2024-10-26 22:00:00+00	5
+a9b8243d-431b-4659-9553-566c91a81440	4428cb85-9613-4477-ba03-21d378e6b170	\N	2	Ring toss		2024-12-07 19:00:00+00	2024-12-07 23:00:00+00	5
 \.
 
 COPY public.tasks (id, event_id, area_id, "position", title, notes, assignee_id, due_date, status, done_at, done_by, due_notice_on, due_notice_to) FROM stdin;
-2e1dbc75-df5b-49c7-b639-803535f88878	6b384a3c-a485-4188-a4d5-a7a930ab101b	\N	2	Book the gym	Ask the office	\N	\N	done	2024-10-01 16:00:00+00	4fccc19b-b243-4480-98a1-37827d1ca4dc	\N	\N
-857af740-1d48-4745-abab-9c974ed3d97e	ec30eefb-8516-4b3b-b693-cf64b0a382ae	4a402060-4c52-4302-8ec4-373260a939fe	3	Buy plates		\N	2024-12-06	todo	\N	\N	\N	\N
-ec93cf56-57dc-40f3-a2ba-42fa0134e514	ec30eefb-8516-4b3b-b693-cf64b0a382ae	\N	4	Book the gym	Ask the office	\N	\N	todo	\N	\N	\N	\N
-79329715-a5a0-4e9d-b9cd-99ea25c166f6	6b384a3c-a485-4188-a4d5-a7a930ab101b	96432477-2bce-47f0-9946-7133a40de7e5	1	Buy plates		edd46343-6af4-45cd-9b5a-9a112a2ee16d	2024-10-25	todo	\N	\N	2024-10-25	edd46343-6af4-45cd-9b5a-9a112a2ee16d
+5b3f2e1a-bfaf-4772-9297-2d7609c70ca5	371529ad-bfbf-4d41-9ce3-082018131ff8	\N	2	Book the gym	Ask the office	\N	\N	done	2024-10-01 16:00:00+00	90e611b8-23f5-4b04-a51a-ccffe350e84e	\N	\N
+078d000c-859a-4aa9-b1d1-d36b1c313c83	4428cb85-9613-4477-ba03-21d378e6b170	443e5e39-10a3-4018-90ab-5af09458e1d4	3	Buy plates		\N	2024-12-06	todo	\N	\N	\N	\N
+d89de853-0d51-4210-87b6-c4550ad9113f	4428cb85-9613-4477-ba03-21d378e6b170	\N	4	Book the gym	Ask the office	\N	\N	todo	\N	\N	\N	\N
+e07d95d6-813f-4298-865d-d9b9105a288b	371529ad-bfbf-4d41-9ce3-082018131ff8	49c514da-fadc-4082-bd9a-c7172a51b7f5	1	Buy plates		de117345-2aba-4a34-818f-42c086aa69b5	2024-10-25	todo	\N	\N	2024-10-25	de117345-2aba-4a34-818f-42c086aa69b5
 \.
 
 COPY public.tokens (hash, email, last_used_at) FROM stdin;
-df1aa80b4b02c8fd0c8c4d98747628e453c7ca8fba9c8e4a61818799ba5b1bb7	priya@example.org	2024-10-01 16:00:00+00
-82c0ae3cad610c46fa89261d7e0d9adc0c726b5bdd9ea82b644b51c19039302f	alex@example.org	2024-10-01 16:00:00+00
-4d334c39dfd0eb0f078dadf2cf9e5943851df39d085302032cc7123089377f5c	jordan@example.org	2024-10-25 13:30:00+00
+b938b836756a0f2be37c4649602f617bddd0574ab149271038e12ae3a69d5082	priya@example.org	2024-10-01 16:00:00+00
+ed191df186c7444223aa7057f9af16ee5327d3f496b3b59ad3f18e82e6b899c8	alex@example.org	2024-10-01 16:00:00+00
+abc83399ffbd492974e24a87daaddb4ca41f144f1c8ab07483503780c2ecb092	jordan@example.org	2024-10-25 13:30:00+00
 \.
 
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 1, true);
@@ -670,9 +670,9 @@ CREATE INDEX notifications_waiting ON public.notifications USING btree (member_i
 
 CREATE INDEX outbox_waiting ON public.outbox USING btree (priority, "position") WHERE (status = 'waiting'::public.email_status);
 
-CREATE INDEX outbox_waiting_by_org ON public.outbox USING btree (org_id, queued_at) WHERE (status = 'waiting'::public.email_status);
+CREATE INDEX outbox_waiting_by_org ON public.outbox USING btree (org_id, queued_at) WHERE ((status = 'waiting'::public.email_status) AND (org_id IS NOT NULL));
 
-CREATE INDEX outbox_waiting_in_order ON public.outbox USING btree (recipient, topic, "position") WHERE (status = 'waiting'::public.email_status);
+CREATE INDEX outbox_waiting_in_order ON public.outbox USING btree (recipient, topic, "position") WHERE (recipient IS NOT NULL);
 
 CREATE INDEX quota_uses_age ON public.quota_uses USING btree (used_at);
 
