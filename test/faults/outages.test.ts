@@ -15,7 +15,7 @@ const UNAVAILABLE = {
   status: 503,
   body: { code: 'unavailable', message: "Bunting can't reach its database. Please try again in a minute." },
 };
-const NEEDS_NO_DATABASE = /^GET \/(app.*|group-options|public\/:slug\/.+)?$/;
+const NEEDS_NO_DATABASE = /^GET \/(app.*|group-options|public\/:slug\/.*)?$/;
 
 // The first spends most of its time waiting for the server's time-outs, so the others run beside it.
 
