@@ -5,7 +5,7 @@ import typescript from 'typescript-eslint';
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', '*.config.{ts,mts}'];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/data/', 'test-results/']),
+  globalIgnores(['**/dist/', '**/.expo/', 'data/', 'test-results/']),
   expo,
   {
     rules: {
