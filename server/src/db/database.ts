@@ -13,6 +13,15 @@ const CONNECTIONS = 20;
 const LONGEST_WAIT_MS = 10_000;
 const LONGEST_PAUSE_MS = 30_000;
 
+/** A lost connection fails its query and leaves the pool. Unheard, its event would end the process. */
+function ignoreLoss(): void {}
+
+async function setUpConnection(client: pg.ClientBase): Promise<void> {
+  client.on('error', ignoreLoss);
+  // PostgreSQL would spend half a second compiling a long list's query, to save a millisecond in running it.
+  await client.query('set jit = off');
+}
+
 export function connectDatabase(url: string | undefined, overrides?: pg.PoolConfig): Database {
   const pool = new pg.Pool({
     connectionString: url,
@@ -20,11 +29,11 @@ export function connectDatabase(url: string | undefined, overrides?: pg.PoolConf
     connectionTimeoutMillis: LONGEST_WAIT_MS,
     query_timeout: LONGEST_WAIT_MS,
     keepAlive: true,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it, though its types don't say so
+    onConnect: setUpConnection,
     ...overrides,
   });
-  // A lost connection fails its query and leaves the pool. Unheard, its event would end the process.
-  pool.on('error', () => undefined);
-  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('error', ignoreLoss);
   return drizzle(pool, { casing: 'snake_case' });
 }
 

@@ -1,7 +1,8 @@
 import { groupBy, matchKey } from '@bunting/core';
-import { and, count, desc, eq, min, ne } from 'drizzle-orm';
+import { and, count, desc, min, ne } from 'drizzle-orm';
 import type { Queries } from '../db/database';
-import { events, shoppingItems } from '../db/schema';
+import { shoppingItems } from '../db/schema';
+import { isInEventsOf } from '../events/in-events-of';
 
 const MOST_SUGGESTED = 200;
 
@@ -10,8 +11,7 @@ export async function readKnownStores(db: Queries, orgId: string): Promise<strin
   const spellings = await db
     .select({ store: shoppingItems.store })
     .from(shoppingItems)
-    .innerJoin(events, eq(events.id, shoppingItems.eventId))
-    .where(and(eq(events.orgId, orgId), ne(shoppingItems.store, '')))
+    .where(and(isInEventsOf(orgId, shoppingItems.eventId), ne(shoppingItems.store, '')))
     .groupBy(shoppingItems.store)
     .orderBy(desc(count()), min(shoppingItems.position))
     .limit(MOST_SUGGESTED);

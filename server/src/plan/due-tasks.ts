@@ -1,18 +1,11 @@
 import { dayOf, DUE_NOTICE_TIME, plusDays, timeOf } from '@bunting/core';
-import { and, between, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import { idsOf, isAmong } from '../db/is-among';
-import { events, organizations, tasks } from '../db/schema';
+import { events, isUntold, organizations, tasks } from '../db/schema';
 import { lockEvent } from '../events/lock-event';
 import type { Sweep, Work } from '../parts';
 import { sweepEach } from '../time/sweeper';
 import { dayIn, toLocal } from '../time/zones';
-
-/** A new due date or a new assignee earns a new notice. */
-const isUntold = and(
-  eq(tasks.status, 'todo'),
-  isNotNull(tasks.assigneeId),
-  sql`(${tasks.dueDate}, ${tasks.assigneeId}) is distinct from (${tasks.dueNoticeOn}, ${tasks.dueNoticeTo})`,
-);
 
 /** The day whose notices are going out. From midnight until their time there is none. */
 function noticeDay(now: Date, zone: string): string | undefined {

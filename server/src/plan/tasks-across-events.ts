@@ -2,6 +2,7 @@ import type { Task } from '@bunting/core';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Queries } from '../db/database';
 import { events, tasks, type OrganizationRow } from '../db/schema';
+import { isInEventsOf } from '../events/in-events-of';
 import { presentTask } from './read-tasks';
 
 /** By due date. Those without one come last. */
@@ -14,7 +15,7 @@ export async function tasksAcrossEvents(
     .select({ task: tasks, eventTitle: events.title })
     .from(tasks)
     .innerJoin(events, eq(events.id, tasks.eventId))
-    .where(and(eq(events.orgId, org.id), which))
+    .where(and(eq(events.orgId, org.id), isInEventsOf(org.id, tasks.eventId), which))
     .orderBy(tasks.dueDate, events.startsAt, tasks.position);
   return rows.map(({ task, eventTitle }) => ({ ...presentTask(task, org.timezone), eventTitle }));
 }

@@ -19,6 +19,10 @@ export const areas = pgTable(
 
 export const taskStatus = pgEnum('task_status', TASK_STATUSES);
 
+/** A task that is still to get its "Due today" notice. A new due date or a new assignee earns a new one. */
+export const isUntold = sql`status = 'todo' and assignee_id is not null
+  and (due_date, assignee_id) is distinct from (due_notice_on, due_notice_to)`;
+
 export const tasks = pgTable(
   'tasks',
   {
@@ -41,7 +45,7 @@ export const tasks = pgTable(
     index('tasks_event').on(task.eventId),
     index('tasks_area').on(task.areaId),
     index('tasks_assignee').on(task.assigneeId),
-    index('tasks_due').on(task.dueDate),
+    index('tasks_untold').on(task.dueDate).where(isUntold),
     check('tasks_done_has_time', sql`(${task.status} = 'done') = (${task.doneAt} is not null)`),
   ],
 );
