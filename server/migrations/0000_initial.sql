@@ -299,7 +299,8 @@ CREATE INDEX "areas_lead" ON "areas" USING btree ("lead_id");--> statement-break
 CREATE INDEX "tasks_event" ON "tasks" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "tasks_area" ON "tasks" USING btree ("area_id");--> statement-breakpoint
 CREATE INDEX "tasks_assignee" ON "tasks" USING btree ("assignee_id");--> statement-breakpoint
-CREATE INDEX "tasks_due" ON "tasks" USING btree ("due_date");--> statement-breakpoint
+CREATE INDEX "tasks_untold" ON "tasks" USING btree ("due_date") WHERE status = 'todo' and assignee_id is not null
+  and (due_date, assignee_id) is distinct from (due_notice_on, due_notice_to);--> statement-breakpoint
 CREATE INDEX "quota_uses_key" ON "quota_uses" USING btree ("key","used_at");--> statement-breakpoint
 CREATE INDEX "quota_uses_age" ON "quota_uses" USING btree ("used_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "signups_once_per_spot" ON "signups" USING btree ("spot_id","email") WHERE "signups"."status" = 'confirmed';--> statement-breakpoint
