@@ -16,7 +16,7 @@ import { EventsScreen } from '../screens/events/EventsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { MyStuffScreen } from '../screens/my-stuff/MyStuffScreen';
 import { colors, space, textStyles } from '../theme';
-import { InertUnlessFocused } from './InertUnlessFocused';
+import { RestsOutOfView } from './RestsOutOfView';
 import type { HomeTabParams } from './types';
 
 const BAR_HEIGHT = 62;
@@ -38,7 +38,7 @@ export function HomeTabs(): ReactNode {
       // The tab bar already keeps these screens clear of the home bar.
       screenLayout={({ children }) => (
         <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
-          <InertUnlessFocused>{children}</InertUnlessFocused>
+          <RestsOutOfView>{children}</RestsOutOfView>
         </SafeAreaInsetsContext>
       )}
       tabBar={(props) => (

@@ -17,6 +17,7 @@ import { onBoardOfEvent } from './follow-board';
 import { heldLink, linksBeforeSignIn, releaseHeldLink } from './held-link';
 import { HomeTabs } from './HomeTabs';
 import { links } from './links';
+import { RestsOutOfView } from './RestsOutOfView';
 import { navigationTheme } from './theme';
 import type { StackParams } from './types';
 
@@ -38,7 +39,10 @@ export function RootNavigator(): ReactNode {
     >
       <Gate>
         <OverlayHost>
-          <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+          <Stack.Navigator
+            screenLayout={({ children }) => <RestsOutOfView>{children}</RestsOutOfView>}
+            screenOptions={{ headerShown: false, cardStyle: styles.card }}
+          >
             {isSignedIn ? (
               <>
                 <Stack.Screen name="Home" component={HomeTabs} />

@@ -3,6 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { useEvent } from '../services/events.service';
 import { chooseBoard } from '../stores/session.store';
+import { RestsOutOfView } from './RestsOutOfView';
 
 export function useFollowBoard(orgId: string | undefined): void {
   useFocusEffect(
@@ -24,5 +25,9 @@ function OnBoardOfEvent({ route, children }: EventLayoutProps): ReactNode {
 
 /** The `layout` of a screen that shows one event. */
 export function onBoardOfEvent({ route, children }: EventLayoutProps): ReactElement {
-  return <OnBoardOfEvent route={route}>{children}</OnBoardOfEvent>;
+  return (
+    <RestsOutOfView>
+      <OnBoardOfEvent route={route}>{children}</OnBoardOfEvent>
+    </RestsOutOfView>
+  );
 }

@@ -1,5 +1,5 @@
 // The two hooks that every service is made of. A query's key is its path.
-import { useIsFocused } from '@react-navigation/native';
+
 import {
   useMutation,
   useQuery,
@@ -7,6 +7,8 @@ import {
   type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { use } from 'react';
+import { InViewContext } from '../contexts/InViewContext';
 import { api } from './client';
 import { createRecord } from './create-record';
 
@@ -39,7 +41,7 @@ export function useResource<Data>(path: string, knownAlready?: Data): UseQueryRe
       await changesSettled(queryClient);
       return api.get<Data>(path);
     },
-    subscribed: useIsFocused(),
+    subscribed: use(InViewContext),
     refetchInterval: REFRESH_MS,
   });
 }

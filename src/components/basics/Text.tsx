@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { colors, textStyles, type Color } from '../../theme';
+import { colors, stylesFor, textStyles, type Color } from '../../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof textStyles;
@@ -16,9 +16,9 @@ export function Text({ variant = 'body', color, centered, grow, style, ...props 
     <NativeText
       maxFontSizeMultiplier={2}
       style={[
-        textStyles[variant],
+        variants[variant],
         styles.text,
-        { color: colors[ink] },
+        inks[ink],
         centered && styles.centered,
         grow && styles.grow,
         style,
@@ -27,6 +27,9 @@ export function Text({ variant = 'body', color, centered, grow, style, ...props 
     />
   );
 }
+
+const variants = stylesFor(textStyles, (style) => ({ ...style }));
+const inks = stylesFor(colors, (color) => ({ color }));
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

@@ -49,6 +49,8 @@ export function List<Item>({
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
+      // By default the first screenful is laid out two rows at a time.
+      overrideProps={{ initialDrawBatchSize: 6 }}
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );

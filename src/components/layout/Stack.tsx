@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space, type Space } from '../../theme';
+import { space, stylesFor, type Space } from '../../theme';
 
 interface StackProps extends ViewProps {
   gap?: Space;
@@ -10,7 +10,7 @@ interface StackProps extends ViewProps {
 
 /** Children, top to bottom. */
 export function Stack({ gap, grow, style, ...props }: StackProps): ReactNode {
-  return <View style={[gap && { gap: space[gap] }, grow && styles.grow, style]} {...props} />;
+  return <View style={[gap && gaps[gap], grow && styles.grow, style]} {...props} />;
 }
 
 interface RowProps extends StackProps {
@@ -23,7 +23,7 @@ interface RowProps extends StackProps {
 export function Row({ gap = 'sm', wrap, spread, style, ...props }: RowProps): ReactNode {
   return (
     <Stack
-      style={[styles.row, { columnGap: space[gap] }, wrap && styles.wrap, spread && styles.spread, style]}
+      style={[styles.row, columnGaps[gap], wrap && styles.wrap, spread && styles.spread, style]}
       {...props}
     />
   );
@@ -42,6 +42,9 @@ export function Pair({ children: [left, right] }: PairProps): ReactNode {
     </View>
   );
 }
+
+const gaps = stylesFor(space, (gap) => ({ gap }));
+const columnGaps = stylesFor(space, (columnGap) => ({ columnGap }));
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -1,7 +1,7 @@
 import type { PlannedEvent } from '@bunting/core';
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactNode } from 'react';
-import { InertUnlessFocused } from '../../../navigation/InertUnlessFocused';
+import { RestsOutOfView } from '../../../navigation/RestsOutOfView';
 import type { EventTabParams } from '../../../navigation/types';
 import { BudgetTab } from '../tabs/budget/BudgetTab';
 import { FilesTab } from '../tabs/files/FilesTab';
@@ -20,7 +20,7 @@ export function EventTabs({ event }: EventTabsProps): ReactNode {
   return (
     <Tabs.Navigator
       tabBar={(props) => <SegmentBar {...props} />}
-      screenLayout={({ children }) => <InertUnlessFocused>{children}</InertUnlessFocused>}
+      screenLayout={({ children }) => <RestsOutOfView>{children}</RestsOutOfView>}
       backBehavior="none"
       // A sideways swipe completes a task, so it can't also turn the page.
       screenOptions={{ lazy: true, swipeEnabled: false, animationEnabled: false, title: event.title }}
