@@ -12,6 +12,8 @@ import { addressSchema, bookedSchema, publicEventSchema, slugParams, submissionS
 import { languageOf, markBrowser, wantsJson } from './visitor';
 import { emailMySignups, signUp } from './volunteer-actions';
 
+const JSON_MIME = 'application/json; charset=utf-8';
+
 export const signupRoutes: Routes = async (app) => {
   const { db, clock, publicUrl } = app.parts;
   const snapshotOf = prepareSnapshots(db);
@@ -47,11 +49,12 @@ export const signupRoutes: Routes = async (app) => {
     async (request, reply) => {
       const { slug } = request.params;
       const snapshot = await snapshotOf(slug);
-      if (wantsJson(request)) return publicEventOf(snapshot, clock.now());
+      const edition = wantsJson(request) ? 'json' : languageOf(request);
+      const { text, gzipped } = renderedSignupPage(slug, edition, snapshot, clock.now());
 
-      const { html, gzipped } = renderedSignupPage(slug, languageOf(request), snapshot, clock.now());
-      if (!new Negotiator(request).encoding(['gzip'])) return asPage(reply).send(html);
-      return asPage(reply).header('content-encoding', 'gzip').send(gzipped);
+      const answer: FastifyReply = edition === 'json' ? reply.type(JSON_MIME) : asPage(reply);
+      if (!new Negotiator(request).encoding(['gzip'])) return answer.send(text);
+      return answer.header('content-encoding', 'gzip').send(gzipped);
     },
   );
 
