@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { OverlayHost } from '../components';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { StartGroupScreen } from '../screens/auth/StartGroupScreen';
@@ -41,7 +41,12 @@ export function RootNavigator(): ReactNode {
         <OverlayHost>
           <Stack.Navigator
             screenLayout={({ children }) => <RestsOutOfView>{children}</RestsOutOfView>}
-            screenOptions={{ headerShown: false, cardStyle: styles.card }}
+            screenOptions={{
+              headerShown: false,
+              cardStyle: styles.card,
+              // In a browser a detached screen has no size. Its list then takes every row to fit, and draws them all.
+              detachPreviousScreen: Platform.OS !== 'web',
+            }}
           >
             {isSignedIn ? (
               <>

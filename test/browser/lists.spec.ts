@@ -1,4 +1,4 @@
-import { expect, test } from '../support/browser-test';
+import { button, expect, test } from '../support/browser-test';
 
 test('a list that shrinks while its rows wait to be measured raises no error', async ({
   page,
@@ -21,4 +21,20 @@ test('a list that shrinks while its rows wait to be measured raises no error', a
   await page.getByLabel('Search the directory').fill('Walt');
   await expect(names).toHaveText(['Walt']);
   await page.clock.runFor(1000);
+});
+
+test('a long list under another screen still draws only a screenful, and keeps its place', async ({
+  page,
+  board,
+  openApp,
+}) => {
+  await Promise.all(Array.from({ length: 60 }, () => board.addEvent()));
+  await openApp(board.editor);
+  const cards = page.getByText('Fall Carnival');
+  await cards.nth(5).scrollIntoViewIfNeeded();
+  await cards.nth(5).click();
+  await expect(page.getByText('Start the plan')).toBeVisible();
+  expect(await cards.count()).toBeLessThan(25);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('radio', { name: 'Upcoming' })).not.toBeInViewport();
 });

@@ -1,5 +1,5 @@
 import type { Area, PlannedEvent, Spot, Task } from '@bunting/core';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { FloatingAction, List, type Query } from '../../../../components';
 import { useBoard } from '../../../../contexts/BoardContext';
 import { usePeople } from '../../../../services/members.service';
@@ -50,20 +50,23 @@ export function Plan({
   const [tappedTaskId, setTappedTaskId] = useState<string>();
   const selection = useIdSet();
 
-  const narrowing = {
-    filter,
-    search,
-    now,
-    myId: me.id,
-    nameOf: (id: string | null) => people.find(id)?.name,
-  };
+  const narrowing = useMemo(
+    () => ({ filter, search, now, myId: me.id, nameOf: (id: string | null) => people.find(id)?.name }),
+    [filter, search, now, me, people],
+  );
   // Results fold apart from the whole plan, so that a folded area never hides a match.
   const folds = { whole: useIdSet(), results: useIdSet() };
   const collapsed = isNarrowed(narrowing) ? folds.results : folds.whole;
   const isSelecting = tool === 'select';
   const isBuilding = canEdit && !isSelecting && !isNarrowed(narrowing);
-  const sections = sectionsOf(areas, tasks, spots, narrowing);
-  const rows = rowsOf(sections, collapsed.ids, isBuilding);
+  const sections = useMemo(
+    () => sectionsOf(areas, tasks, spots, narrowing),
+    [areas, tasks, spots, narrowing],
+  );
+  const rows = useMemo(
+    () => rowsOf(sections, collapsed.ids, isBuilding),
+    [sections, collapsed.ids, isBuilding],
+  );
   const { listRef, ...quickAdd } = useQuickAddRows(event.id, rows);
   const openTask = tasks.find(({ id }) => id === (tappedTaskId ?? linkedTaskId));
 
