@@ -1,7 +1,8 @@
 // Limits over a rolling hour. They live in the database, so they hold across processes and restarts.
 import { subHours } from 'date-fns/subHours';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Work } from '../parts';
+import { prepared } from './prepared';
 import { quotaUses } from './schema';
 import { takeTurn } from './take-turn';
 
@@ -14,13 +15,19 @@ export interface HourlyQuota {
 /** The answer holds until the transaction ends: others who ask about this quota wait. */
 export async function isQuotaSpent({ tx, now }: Work, { key, max }: HourlyQuota): Promise<boolean> {
   await takeTurn(tx, key);
-  return (
-    (await tx.$count(quotaUses, and(eq(quotaUses.key, key), gt(quotaUses.usedAt, subHours(now, 1))))) >= max
-  );
+  const uses = await prepared(tx, 'quota uses', () =>
+    tx
+      .select({ id: quotaUses.id })
+      .from(quotaUses)
+      .where(and(eq(quotaUses.key, sql.placeholder('key')), gt(quotaUses.usedAt, sql.placeholder('since')))),
+  ).execute({ key, since: subHours(now, 1) });
+  return uses.length >= max;
 }
 
 export async function spendQuota({ tx, now }: Work, { key }: HourlyQuota): Promise<void> {
-  await tx.insert(quotaUses).values({ key, usedAt: now });
+  await prepared(tx, 'spend quota', () =>
+    tx.insert(quotaUses).values({ key: sql.placeholder('key'), usedAt: sql.placeholder('now') }),
+  ).execute({ key, now });
 }
 
 export async function forgetOldQuotaUses({ tx, now }: Work): Promise<void> {

@@ -59,10 +59,14 @@ export function presentSpan(span: Span, zone: string): LocalSpan & Record<keyof 
 
 const zoneNamers = new Map<string, Intl.DateTimeFormat>();
 
-/** "EDT", or "GMT+2" where English has no short name. */
-export function zoneName(instant: Date, timeZone: string): string {
+const nameAt = rememberedByMinute((time, timeZone) => {
   const namer =
     zoneNamers.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'short' });
   zoneNamers.set(timeZone, namer);
-  return namer.formatToParts(instant).find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
+  return namer.formatToParts(time).find(({ type }) => type === 'timeZoneName')?.value ?? timeZone;
+});
+
+/** "EDT", or "GMT+2" where English has no short name. */
+export function zoneName(instant: Date, zone: string): string {
+  return nameAt(instant.getTime(), zone);
 }

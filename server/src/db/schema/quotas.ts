@@ -5,5 +5,5 @@ import { instant, primaryId } from './columns';
 export const quotaUses = pgTable(
   'quota_uses',
   { id: primaryId(), key: text().notNull(), usedAt: instant().notNull() },
-  (use) => [index('quota_uses_key').on(use.key, use.usedAt), index('quota_uses_age').on(use.usedAt)],
+  (use) => [index('quota_uses_key').on(use.key, use.usedAt)],
 );
