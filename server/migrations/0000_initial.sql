@@ -302,7 +302,6 @@ CREATE INDEX "tasks_assignee" ON "tasks" USING btree ("assignee_id");--> stateme
 CREATE INDEX "tasks_untold" ON "tasks" USING btree ("due_date") WHERE status = 'todo' and assignee_id is not null
   and (due_date, assignee_id) is distinct from (due_notice_on, due_notice_to);--> statement-breakpoint
 CREATE INDEX "quota_uses_key" ON "quota_uses" USING btree ("key","used_at");--> statement-breakpoint
-CREATE INDEX "quota_uses_age" ON "quota_uses" USING btree ("used_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "signups_once_per_spot" ON "signups" USING btree ("spot_id","email") WHERE "signups"."status" = 'confirmed';--> statement-breakpoint
 CREATE INDEX "signups_spot" ON "signups" USING btree ("spot_id");--> statement-breakpoint
 CREATE INDEX "signups_submission" ON "signups" USING btree ("submission_id");--> statement-breakpoint
