@@ -33,7 +33,7 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 }
 
 /** "A, B and C". Hermes has no Intl.ListFormat. */
-export function listOf(parts: string[]): string {
+function listOf(parts: string[]): string {
   return [parts.slice(0, -1).join(', '), ...parts.slice(-1)].filter(Boolean).join(' and ');
 }
 

@@ -9,7 +9,7 @@ import { nameOf } from './route-list';
 type Content = Record<string, { schema: z.ZodType }>;
 type ContentByStatus = Record<string, Content | undefined>;
 
-export function json(schema: z.ZodType): Content {
+function json(schema: z.ZodType): Content {
   return { 'application/json': { schema } };
 }
 

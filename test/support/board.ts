@@ -11,7 +11,7 @@ export const CARNIVAL = {
   location: 'Blacktop',
 };
 
-export const RING_TOSS = {
+const RING_TOSS = {
   title: 'Ring toss',
   startsLocal: '2027-10-30T14:00',
   endsLocal: '2027-10-30T15:00',

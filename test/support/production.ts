@@ -15,7 +15,7 @@ import { startInbox } from './inbox';
 const NODE_MAIN = [process.execPath, 'server/dist/main.js'];
 
 /** One process of the built server (`npm run build`), once it answers. It rejects with the log if it stops first. */
-export async function spawnServer(settings, [program, ...args] = NODE_MAIN) {
+async function spawnServer(settings, [program, ...args] = NODE_MAIN) {
   const port = settings.PORT ?? (await freePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(program, args, {

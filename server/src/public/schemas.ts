@@ -51,7 +51,6 @@ export const submissionSchema = volunteerSchema.extend({
     )
     .optional(),
 });
-export type Submission = z.infer<typeof submissionSchema>;
 
 export const bookedSchema = z.object({
   /** The private page where these signups can be seen, swapped and cancelled. */

@@ -50,7 +50,7 @@ const STATUSES = [
   { value: 'done', label: 'Done' },
 ];
 
-function TaskForm({ event, areas, task, onClose }: TaskSheetProps): ReactNode {
+function EditableTask({ event, areas, task, onClose }: TaskSheetProps): ReactNode {
   const id = useNewId();
   const { add, update, remove } = useTaskChanges(event.id);
   const { title, notes, areaId, assigneeId, dueDate, status } = task ?? BLANK;
@@ -128,5 +128,5 @@ function TaskFacts({ areas, task, onClose }: TaskSheetProps & { task: Task }): R
 /** A form for those who may edit, and the facts for those who may not. */
 export function TaskSheet({ task, ...props }: TaskSheetProps): ReactNode {
   const { canEdit } = useBoard();
-  return task && !canEdit ? <TaskFacts {...props} task={task} /> : <TaskForm {...props} task={task} />;
+  return task && !canEdit ? <TaskFacts {...props} task={task} /> : <EditableTask {...props} task={task} />;
 }
