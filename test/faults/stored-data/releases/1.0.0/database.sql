@@ -408,142 +408,142 @@ CREATE TABLE public.tokens (
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
 
 COPY drizzle.__drizzle_migrations (id, hash, created_at) FROM stdin;
-1	bde0c325d182cc2aa37098dc6435aae12a9172ee7cd88e32319fb3fdc0928caa	1799420653894
+1	944d5fa6fee94e7237b142d7c9da31a4affb9d969395038d3e45a9bf39dfc642	1799421744385
 \.
 
 COPY public.announcements (id, event_id, "position", subject, body, sent_by, sent_at, recipient_count) FROM stdin;
-53aaf290-f61f-4ebe-8104-ab99708b0011	371529ad-bfbf-4d41-9ce3-082018131ff8	1	Rain plan	We are in the gym.	90e611b8-23f5-4b04-a51a-ccffe350e84e	2024-10-01 16:00:00+00	2
+1ea86282-4352-438e-b6b0-00bb58b38143	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	Rain plan	We are in the gym.	a9c5d3c2-1487-4593-9bd7-8d749aa49439	2024-10-01 16:00:00+00	2
 \.
 
 COPY public.areas (id, event_id, name, sort, lead_id) FROM stdin;
-49c514da-fadc-4082-bd9a-c7172a51b7f5	371529ad-bfbf-4d41-9ce3-082018131ff8	Food	0	de117345-2aba-4a34-818f-42c086aa69b5
-443e5e39-10a3-4018-90ab-5af09458e1d4	4428cb85-9613-4477-ba03-21d378e6b170	Food	0	\N
+e37344bf-faa6-4e65-b3cc-48b1e4c4cc5a	32d133b8-03b8-41f2-9dd7-31068cdf3208	Food	0	f2e8bcbe-2043-4397-9623-40edcb1744f9
+8dd39a81-c8be-441b-923a-b52085a2dde9	f24e0d4b-5142-4b4e-8d31-3c20a420effa	Food	0	\N
 \.
 
 COPY public.calendar_items (id, org_id, kind, title, date, "time") FROM stdin;
-a5c435cd-a7f6-4276-aa3c-4c03d351a727	7f37ae9a-0626-4688-bd24-46188f8bd168	board_meeting	October meeting	2024-10-08	19:00
-49a7b9b2-0708-4b6e-82f7-4d7700dc434d	7f37ae9a-0626-4688-bd24-46188f8bd168	school_date	Picture day	2024-10-15	\N
-ef74094f-d67a-4830-927e-11b32b841032	7f37ae9a-0626-4688-bd24-46188f8bd168	deadline	Permit due	2024-10-18	\N
+50feb16d-accf-4ac2-ad40-9ee92da122e4	cb38f9ed-2b14-4dfc-879e-0e7629441727	board_meeting	October meeting	2024-10-08	19:00
+22db00fa-23f4-42e9-b1f5-0c87f1602700	cb38f9ed-2b14-4dfc-879e-0e7629441727	school_date	Picture day	2024-10-15	\N
+be371c18-302a-4ec5-9883-7703f7f22c15	cb38f9ed-2b14-4dfc-879e-0e7629441727	deadline	Permit due	2024-10-18	\N
 \.
 
 COPY public.contacts (id, org_id, kind, name, company, email, phone, notes) FROM stdin;
-4d062369-1ddf-43ab-80bf-0d693153044b	7f37ae9a-0626-4688-bd24-46188f8bd168	vendor	Sam Ortiz	Bounce Co.			
-0bb4ae25-ba7e-486d-ac43-42b5af653082	7f37ae9a-0626-4688-bd24-46188f8bd168	donor	Maeve O'Brien				Prizes 🎈\nAsk in May
+f144a9e2-5b50-4c08-afd4-c1e920239cbe	cb38f9ed-2b14-4dfc-879e-0e7629441727	vendor	Sam Ortiz	Bounce Co.			
+6863ed08-365e-405a-b43c-7b0adc3a6c7c	cb38f9ed-2b14-4dfc-879e-0e7629441727	donor	Maeve O'Brien				Prizes 🎈\nAsk in May
 \.
 
 COPY public.email_withdrawals (email_id) FROM stdin;
-e5de5bc5-b4f9-4279-bb9b-ccef0651131a
-78e8dbe3-f964-4584-9cef-a62fd4525c4d
+4bfe9538-3af9-4cdb-b619-34b23d49dbfa
+d6597cac-1ab9-42b3-a71c-257bb92cdca1
 \.
 
 COPY public.events (id, org_id, title, starts_at, ends_at, location, description, budget_total_cents, signup_slug, link_replaced_at, signups_open, source_event_id, created_by, contact_id) FROM stdin;
-371529ad-bfbf-4d41-9ce3-082018131ff8	7f37ae9a-0626-4688-bd24-46188f8bd168	Fall Carnival	2024-10-26 18:00:00+00	2024-10-26 22:00:00+00	Gym	Games for all ages	50000	fall-carnival-e697f9f5ea93a57facfe	\N	t	\N	90e611b8-23f5-4b04-a51a-ccffe350e84e	90e611b8-23f5-4b04-a51a-ccffe350e84e
-4428cb85-9613-4477-ba03-21d378e6b170	7f37ae9a-0626-4688-bd24-46188f8bd168	Winter Carnival	2024-12-07 19:00:00+00	2024-12-07 23:00:00+00	Gym	Games for all ages	50000	winter-carnival-47be525e8b43dfed9f80	\N	t	371529ad-bfbf-4d41-9ce3-082018131ff8	90e611b8-23f5-4b04-a51a-ccffe350e84e	90e611b8-23f5-4b04-a51a-ccffe350e84e
+32d133b8-03b8-41f2-9dd7-31068cdf3208	cb38f9ed-2b14-4dfc-879e-0e7629441727	Fall Carnival	2024-10-26 18:00:00+00	2024-10-26 22:00:00+00	Gym	Games for all ages	50000	fall-carnival-387525f60b2ff81599a6	\N	t	\N	a9c5d3c2-1487-4593-9bd7-8d749aa49439	a9c5d3c2-1487-4593-9bd7-8d749aa49439
+f24e0d4b-5142-4b4e-8d31-3c20a420effa	cb38f9ed-2b14-4dfc-879e-0e7629441727	Winter Carnival	2024-12-07 19:00:00+00	2024-12-07 23:00:00+00	Gym	Games for all ages	50000	winter-carnival-96cee10713342cf6ee04	\N	t	32d133b8-03b8-41f2-9dd7-31068cdf3208	a9c5d3c2-1487-4593-9bd7-8d749aa49439	a9c5d3c2-1487-4593-9bd7-8d749aa49439
 \.
 
 COPY public.expenses (id, event_id, "position", shopping_item_id, description, amount_cents, paid_by, receipt_file_id, spent_on) FROM stdin;
-a9891bc9-5833-423a-81bb-c8653c8f4ddb	371529ad-bfbf-4d41-9ce3-082018131ff8	1	\N	Deposit	10000	90e611b8-23f5-4b04-a51a-ccffe350e84e	07bb1bc2-7155-4d81-aa72-763c55f9bd26	2024-10-01
-a7801a49-c910-4c55-b6a1-3cf4d5ad24cf	371529ad-bfbf-4d41-9ce3-082018131ff8	2	c28591ef-550a-400d-8b36-6065db0ad39d	Ice	2000	90e611b8-23f5-4b04-a51a-ccffe350e84e	\N	2024-10-01
+803c8902-4b24-4dce-9fb7-ab3fb8671f07	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	\N	Deposit	10000	a9c5d3c2-1487-4593-9bd7-8d749aa49439	c936e56d-d61f-4d5e-b14b-04cf1447c429	2024-10-01
+dfd60c8b-937b-4e91-9a29-9feb58df2e5c	32d133b8-03b8-41f2-9dd7-31068cdf3208	2	ada58d80-f7d6-4651-9766-1ab22043331c	Ice	2000	a9c5d3c2-1487-4593-9bd7-8d749aa49439	\N	2024-10-01
 \.
 
 COPY public.files (id, event_id, "position", kind, name, mime, size_bytes, storage_key, note_text, added_by) FROM stdin;
-04244e9d-a64d-4f68-9b9d-ff63bea0ecf6	371529ad-bfbf-4d41-9ce3-082018131ff8	1	note	Ideas	text/plain	20	\N	More shade next year	90e611b8-23f5-4b04-a51a-ccffe350e84e
-35f87d7a-7da9-46ba-b76f-9e2609d02cae	371529ad-bfbf-4d41-9ce3-082018131ff8	2	contract	rental.pdf	application/pdf	599	eb94f1e2-f6f5-4744-8df1-45f3701ea940	\N	90e611b8-23f5-4b04-a51a-ccffe350e84e
-c6bf05fe-27ed-4777-a632-b67658e9778a	371529ad-bfbf-4d41-9ce3-082018131ff8	3	flyer	flyer.png	image/png	94	ab8facb5-151c-4b9c-b1ae-33d2526c7de9	\N	90e611b8-23f5-4b04-a51a-ccffe350e84e
-1a5f4368-bd40-46d9-b609-39325f34e051	371529ad-bfbf-4d41-9ce3-082018131ff8	4	photo	booth.jpg	image/jpeg	269	a083c549-253b-4c83-94bc-031e07823eb0	\N	90e611b8-23f5-4b04-a51a-ccffe350e84e
-07bb1bc2-7155-4d81-aa72-763c55f9bd26	371529ad-bfbf-4d41-9ce3-082018131ff8	5	receipt	deposit.jpg	image/jpeg	269	6ca794e5-e078-42aa-b8e4-0197f82bc85e	\N	90e611b8-23f5-4b04-a51a-ccffe350e84e
+917af8cc-cafe-4fe2-aa65-5989040d7cfe	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	note	Ideas	text/plain	20	\N	More shade next year	a9c5d3c2-1487-4593-9bd7-8d749aa49439
+4fcf8360-5f11-4dcf-8972-ae337d8e4bcc	32d133b8-03b8-41f2-9dd7-31068cdf3208	2	contract	rental.pdf	application/pdf	599	cfd8c129-a613-40b1-bd04-0629c22a2775	\N	a9c5d3c2-1487-4593-9bd7-8d749aa49439
+4be7bd75-8544-47d2-bf1d-e03d0f1c547b	32d133b8-03b8-41f2-9dd7-31068cdf3208	3	flyer	flyer.png	image/png	94	1ec1d839-d482-4bc7-b08e-8ea896247627	\N	a9c5d3c2-1487-4593-9bd7-8d749aa49439
+afa79e05-ca28-4f92-acc8-19557342fc2e	32d133b8-03b8-41f2-9dd7-31068cdf3208	4	photo	booth.jpg	image/jpeg	269	882e57a2-f86f-492b-aa03-286dec7f1148	\N	a9c5d3c2-1487-4593-9bd7-8d749aa49439
+c936e56d-d61f-4d5e-b14b-04cf1447c429	32d133b8-03b8-41f2-9dd7-31068cdf3208	5	receipt	deposit.jpg	image/jpeg	269	71dcc0d8-f2e5-4e4f-992b-601db9d08b5c	\N	a9c5d3c2-1487-4593-9bd7-8d749aa49439
 \.
 
 COPY public.members (id, org_id, user_id, email, name, role, status, push_token, notification_settings) FROM stdin;
-e0902e4e-99b8-4941-bd54-47071e846cb6	7f37ae9a-0626-4688-bd24-46188f8bd168	priya@example.org	priya@example.org	Priya Nair	admin	active	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
-90e611b8-23f5-4b04-a51a-ccffe350e84e	7f37ae9a-0626-4688-bd24-46188f8bd168	jordan@example.org	jordan@example.org	Jordan Miles	editor	active	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
-9c6635c6-31c4-4625-8938-42566177ae2f	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	dana@example.org	Dana Cho	editor	invited	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
-fa093897-97f3-4a04-9aa6-50fd1c406f41	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	lee@example.org	Lee Park	viewer	removed	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
-de117345-2aba-4a34-818f-42c086aa69b5	7f37ae9a-0626-4688-bd24-46188f8bd168	alex@example.org	alex@example.org	Alex Rivera	viewer	active	\N	{"due": true, "email": false, "assigned": true, "eventChanged": true}
+0970f4b3-4175-49d2-831d-e68152fe4653	cb38f9ed-2b14-4dfc-879e-0e7629441727	priya@example.org	priya@example.org	Priya Nair	admin	active	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
+a9c5d3c2-1487-4593-9bd7-8d749aa49439	cb38f9ed-2b14-4dfc-879e-0e7629441727	jordan@example.org	jordan@example.org	Jordan Miles	editor	active	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
+ab9d4e5b-81af-40b1-a588-04115542fd34	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	dana@example.org	Dana Cho	editor	invited	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
+25a84c5d-5cd6-43b8-9c6b-667ef3d55cb1	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	lee@example.org	Lee Park	viewer	removed	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
+f2e8bcbe-2043-4397-9623-40edcb1744f9	cb38f9ed-2b14-4dfc-879e-0e7629441727	alex@example.org	alex@example.org	Alex Rivera	viewer	active	\N	{"due": true, "email": false, "assigned": true, "eventChanged": true}
 \.
 
 COPY public.notifications (id, member_id, event_id, "position", type, subject, ref_id, title, body, created_at, read, delivered_at, email_at) FROM stdin;
-58f7aae0-0b1b-4921-8dcb-4d1d9a4dafd2	de117345-2aba-4a34-818f-42c086aa69b5	371529ad-bfbf-4d41-9ce3-082018131ff8	1	assigned	task	e07d95d6-813f-4298-865d-d9b9105a288b	You were assigned: Buy plates	Fall Carnival · Due Fri, Oct 25	2024-10-01 16:00:00+00	f	\N	\N
-955b989f-9988-4263-be64-f195a4f4ba47	de117345-2aba-4a34-818f-42c086aa69b5	371529ad-bfbf-4d41-9ce3-082018131ff8	2	assigned	shopping_item	b8b6172e-83b1-4c30-a8e4-91123ca0f18f	You were assigned: Plates	Fall Carnival · To buy at Costco	2024-10-01 16:00:00+00	f	\N	\N
-6b0983e4-ec31-40b4-ab4e-9017c30c2cd5	de117345-2aba-4a34-818f-42c086aa69b5	371529ad-bfbf-4d41-9ce3-082018131ff8	3	event_changed	event	371529ad-bfbf-4d41-9ce3-082018131ff8	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	\N	\N
-d0b0a288-47a7-428b-8a38-fd84fa2b8ab8	de117345-2aba-4a34-818f-42c086aa69b5	371529ad-bfbf-4d41-9ce3-082018131ff8	6	due	task	e07d95d6-813f-4298-865d-d9b9105a288b	Due today: Buy plates	Fall Carnival	2024-10-25 13:00:00+00	f	\N	\N
-36da8780-5caf-472f-971d-26085fb708db	9c6635c6-31c4-4625-8938-42566177ae2f	371529ad-bfbf-4d41-9ce3-082018131ff8	4	event_changed	event	371529ad-bfbf-4d41-9ce3-082018131ff8	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	2024-10-25 13:00:00+00	\N
-146fef5e-6664-41c2-a9ff-3310c865693e	e0902e4e-99b8-4941-bd54-47071e846cb6	371529ad-bfbf-4d41-9ce3-082018131ff8	5	event_changed	event	371529ad-bfbf-4d41-9ce3-082018131ff8	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	2024-10-25 13:00:00+00	\N
+8eaee6ad-46fd-495b-82fb-a686c4fe8145	f2e8bcbe-2043-4397-9623-40edcb1744f9	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	assigned	task	67cc6c27-fcff-4dce-bff3-ae43a4feca7f	You were assigned: Buy plates	Fall Carnival · Due Fri, Oct 25	2024-10-01 16:00:00+00	f	\N	\N
+2030b0f6-01e3-48ff-bc40-c51beb454532	f2e8bcbe-2043-4397-9623-40edcb1744f9	32d133b8-03b8-41f2-9dd7-31068cdf3208	2	assigned	shopping_item	9c7d9443-3599-4696-9a79-df11d0a3e62a	You were assigned: Plates	Fall Carnival · To buy at Costco	2024-10-01 16:00:00+00	f	\N	\N
+bf2dfc07-a87f-48bc-9cfe-8925890d9c78	f2e8bcbe-2043-4397-9623-40edcb1744f9	32d133b8-03b8-41f2-9dd7-31068cdf3208	3	event_changed	event	32d133b8-03b8-41f2-9dd7-31068cdf3208	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	\N	\N
+d3667825-9cd7-489b-9468-befd54a7048e	f2e8bcbe-2043-4397-9623-40edcb1744f9	32d133b8-03b8-41f2-9dd7-31068cdf3208	6	due	task	67cc6c27-fcff-4dce-bff3-ae43a4feca7f	Due today: Buy plates	Fall Carnival	2024-10-25 13:00:00+00	f	\N	\N
+c2f7adc7-0cf1-44fc-98c5-7992a89704f2	ab9d4e5b-81af-40b1-a588-04115542fd34	32d133b8-03b8-41f2-9dd7-31068cdf3208	4	event_changed	event	32d133b8-03b8-41f2-9dd7-31068cdf3208	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	2024-10-25 13:00:00+00	\N
+a46b3601-7769-40f1-92cd-e98db0604efb	0970f4b3-4175-49d2-831d-e68152fe4653	32d133b8-03b8-41f2-9dd7-31068cdf3208	5	event_changed	event	32d133b8-03b8-41f2-9dd7-31068cdf3208	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	2024-10-25 13:00:00+00	\N
 \.
 
 COPY public.organizations (id, name, timezone, currency, created_at) FROM stdin;
-7f37ae9a-0626-4688-bd24-46188f8bd168	Maple Grove PTO	America/New_York	USD	2024-10-01 16:00:00+00
+cb38f9ed-2b14-4dfc-879e-0e7629441727	Maple Grove PTO	America/New_York	USD	2024-10-01 16:00:00+00
 \.
 
 COPY public.outbox (id, "position", kind, org_id, topic, priority, recipient, content, status, attempts, queued_at, next_attempt_at, expires_at, settled_at) FROM stdin;
-acdd8e4e-99c7-4be5-8384-548eae885915	1	invitation	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-c6581369-ca54-4e59-abfd-a92d4709ccd8	2	invitation	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-97955eb4-d680-4724-a26a-fa7726b2a492	4	invitation	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-7d60c17c-83ed-4e06-9848-6ea35375a170	3	invitation	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-6199b530-021d-4f20-a694-50a46283c7db	5	confirmation	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	0	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-c2124704-8e5f-4b00-a4f9-dce9f0d291bc	6	confirmation	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	0	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-3a30058a-985a-4d23-9d0f-d7f1dc8e4d92	11	announcement	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	2	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-95bae5ee-44fd-4587-8969-0cedcf34ff2c	7	cancellation	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-e5de5bc5-b4f9-4279-bb9b-ccef0651131a	17	sign_in_code	\N	\N	0	\N	\N	withdrawn	2	2024-10-25 13:00:00+00	2024-10-25 13:00:01+00	2024-10-25 13:10:00+00	2024-10-25 13:30:00+00
-78e8dbe3-f964-4584-9cef-a62fd4525c4d	19	sign_in_code	\N	\N	0	dana@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to sign in","heading":"Here is your code","blocks":[{"type":"code","text":"105851"},{"type":"paragraph","text":"Enter it in Bunting to sign in. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
-44a629e2-340e-4c53-9eb0-52ae278909b2	21	sign_in_code	\N	\N	0	noor@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to start Elm PTA","heading":"Here is your code","blocks":[{"type":"code","text":"803294"},{"type":"paragraph","text":"Enter it in Bunting to start Elm PTA. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
-a656bbe7-c155-4cb4-a186-b17c670f8b80	8	confirmation	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	0	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-c6622499-3f5a-4069-a88b-612964ec0cd5	9	change	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	1	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-0d118e8d-3710-43e1-8904-ad07a51deeb8	10	change	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-bdd1764e-b670-45d6-be71-42565d50343f	15	notifications	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-28 13:00:00+00	2024-10-25 13:00:00+00
-b36926fd-7672-4067-ba66-6c4eee95ad4b	16	notifications	7f37ae9a-0626-4688-bd24-46188f8bd168	\N	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-28 13:00:00+00	2024-10-25 13:00:00+00
-529701c4-4256-4abd-b223-167a3a583030	18	sign_in_code	\N	\N	0	\N	\N	expired	2	2024-10-25 13:00:00+00	2024-10-25 13:00:01+00	2024-10-25 13:10:00+00	2024-10-25 13:30:00+00
-1b44fc86-0daf-46d6-a480-0dab4fa39f5c	20	sign_in_code	\N	\N	0	dana@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to sign in","heading":"Here is your code","blocks":[{"type":"code","text":"980311"},{"type":"paragraph","text":"Enter it in Bunting to sign in. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
-ebedbd06-f93f-4660-be44-628373e4ea34	12	announcement	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	2	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-ee8d822b-a33e-4241-97d1-af29bdd5cffb	13	reminder	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	1	\N	\N	refused	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-26 18:00:00+00	2024-10-25 13:00:00+00
-43ce0f3b-7084-409d-9a37-2fd6712f7ee1	14	reminder	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-26 18:00:00+00	2024-10-25 13:00:00+00
-30c0bb38-ae5e-4004-9089-73e9de2304e3	22	confirmation	7f37ae9a-0626-4688-bd24-46188f8bd168	371529ad-bfbf-4d41-9ce3-082018131ff8	0	pat@example.org	{"heading":"You're signed up, Pat Lee","blocks":[{"type":"paragraph","text":"Thank you for helping with Fall Carnival!"},{"type":"card","title":"Ring toss","lines":["Saturday, October 26, 2024","2:00–6:00 PM EDT","Gym","For Pat Lee"],"links":[{"label":"Change","url":"https://bunting.example.org/change/GWMgTkBBf9nzGrB8QxoR30RYl3huapab"},{"label":"Cancel","url":"https://bunting.example.org/cancel/GWMgTkBBf9nzGrB8QxoR30RYl3huapab"}]}],"calendar":{"method":"REQUEST","entries":[{"uid":"4ab376e0-cc88-47a9-a719-a71173da27eb@bunting","sequence":0,"stampedAt":"2024-10-25T13:30:00.000Z","startsAt":"2024-10-26T18:00:00.000Z","endsAt":"2024-10-26T22:00:00.000Z","summary":"Ring toss – Fall Carnival","location":"Gym","description":"","organizer":{"name":"Maple Grove PTO","email":"jordan@example.org"},"attendee":{"name":"Pat Lee","email":"pat@example.org"}}]},"senderName":"Maple Grove PTO","recipientName":"Pat Lee","replyTo":{"name":"Jordan Miles","address":"jordan@example.org"},"language":"en","subject":"You're signed up: Fall Carnival, Sat, Oct 26","footer":"You get this because you signed up to help Maple Grove PTO. Questions? Reply to reach Jordan Miles."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-28 13:30:00+00	\N
+a400a237-ee9d-4728-a3d3-c6c5648e2611	1	invitation	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+ce476c47-dd19-4460-9127-c1dd888aa0ce	2	invitation	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+657e1ac3-d059-4b52-8b5e-782ace2a9a7d	4	invitation	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+6f8c8dcf-4e9e-496e-b03f-dfa23d877188	3	invitation	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+4c2407b5-32c1-4319-a7d8-916b5de30b63	5	confirmation	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	0	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+9b6d789b-74da-46c1-a4aa-e216b6046eb9	6	confirmation	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	0	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+82870add-0953-4cb8-8f20-e32a154e78bb	11	announcement	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	2	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+4bfe9538-3af9-4cdb-b619-34b23d49dbfa	17	sign_in_code	\N	\N	0	\N	\N	withdrawn	2	2024-10-25 13:00:00+00	2024-10-25 13:00:01+00	2024-10-25 13:10:00+00	2024-10-25 13:30:00+00
+098e7188-1102-4242-babb-3ff7eddaa877	18	sign_in_code	\N	\N	0	\N	\N	expired	2	2024-10-25 13:00:00+00	2024-10-25 13:00:01+00	2024-10-25 13:10:00+00	2024-10-25 13:30:00+00
+064f9285-d6fd-41e5-8794-fa88fbebe9e0	21	sign_in_code	\N	\N	0	noor@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to start Elm PTA","heading":"Here is your code","blocks":[{"type":"code","text":"995376"},{"type":"paragraph","text":"Enter it in Bunting to start Elm PTA. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
+6abc5b81-dcf1-4605-a058-fc87964e1845	7	cancellation	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+5d86bb53-fe30-49c2-9159-7b2d43dbfa31	8	confirmation	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	0	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+35b6e840-8e40-4452-833c-26f4f50e15fe	9	change	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+900ea572-f3c8-48a5-bec8-2df66e50d46b	10	change	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+ce078341-0c76-4ed5-a387-5ca2df33bca5	13	reminder	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	\N	\N	refused	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-26 18:00:00+00	2024-10-25 13:00:00+00
+c3ab7d85-e8e8-4af8-baa6-1bf9b30a73ad	12	announcement	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	2	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+a596f6c5-c1cf-427e-bf53-c94ec3bc0017	15	notifications	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-28 13:00:00+00	2024-10-25 13:00:00+00
+9c4f024a-7368-4645-9fe0-7d34d3fe491b	16	notifications	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-28 13:00:00+00	2024-10-25 13:00:00+00
+d6597cac-1ab9-42b3-a71c-257bb92cdca1	19	sign_in_code	\N	\N	0	dana@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to sign in","heading":"Here is your code","blocks":[{"type":"code","text":"406058"},{"type":"paragraph","text":"Enter it in Bunting to sign in. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
+6a58e49c-ab13-422f-9cd2-86b2f09dd0f1	20	sign_in_code	\N	\N	0	dana@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to sign in","heading":"Here is your code","blocks":[{"type":"code","text":"964955"},{"type":"paragraph","text":"Enter it in Bunting to sign in. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
+e2b019c1-25e8-457e-8642-e9c6eaee8040	14	reminder	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-26 18:00:00+00	2024-10-25 13:00:00+00
+7af23860-37a0-49fa-ba6a-ae18a69a93b9	22	confirmation	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	0	pat@example.org	{"heading":"You're signed up, Pat Lee","blocks":[{"type":"paragraph","text":"Thank you for helping with Fall Carnival!"},{"type":"card","title":"Ring toss","lines":["Saturday, October 26, 2024","2:00–6:00 PM EDT","Gym","For Pat Lee"],"links":[{"label":"Change","url":"https://bunting.example.org/change/05XkTt38L0zJIIUONtP-qofh_DqaR-y9"},{"label":"Cancel","url":"https://bunting.example.org/cancel/05XkTt38L0zJIIUONtP-qofh_DqaR-y9"}]}],"calendar":{"method":"REQUEST","entries":[{"uid":"0e09c882-84fd-4665-b43a-28827073c683@bunting","sequence":0,"stampedAt":"2024-10-25T13:30:00.000Z","startsAt":"2024-10-26T18:00:00.000Z","endsAt":"2024-10-26T22:00:00.000Z","summary":"Ring toss – Fall Carnival","location":"Gym","description":"","organizer":{"name":"Maple Grove PTO","email":"jordan@example.org"},"attendee":{"name":"Pat Lee","email":"pat@example.org"}}]},"senderName":"Maple Grove PTO","recipientName":"Pat Lee","replyTo":{"name":"Jordan Miles","address":"jordan@example.org"},"language":"en","subject":"You're signed up: Fall Carnival, Sat, Oct 26","footer":"You get this because you signed up to help Maple Grove PTO. Questions? Reply to reach Jordan Miles."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-28 13:30:00+00	\N
 \.
 
 COPY public.quota_uses (id, key, used_at) FROM stdin;
-ff0c0bdd-344e-44f9-9100-f7e5d712c0d8	codes:dana@example.org	2024-10-25 13:00:00+00
-471aa0f9-cfe0-40b4-8d58-49d7e581afc0	codes:dana@example.org	2024-10-25 13:00:00+00
-74cac460-1b1f-4505-9b06-5903243a91f8	codes:dana@example.org	2024-10-25 13:30:00+00
-2348c6c9-c456-4146-ab7a-c7634e76177d	codes:dana@example.org	2024-10-25 13:30:00+00
-b77dd036-a993-438d-b7bc-b8fd85194976	codes:noor@example.org	2024-10-25 13:30:00+00
-20ac25f7-6316-4839-be5a-544530523586	signups:pat@example.org	2024-10-25 13:30:00+00
+334c4cfe-13f8-4db7-9219-80b3592758e9	codes:dana@example.org	2024-10-25 13:00:00+00
+638e5ed3-3e33-4200-893b-426b469445fa	codes:dana@example.org	2024-10-25 13:00:00+00
+b5ea6289-3927-4fe4-b5f5-901536d32ed7	codes:dana@example.org	2024-10-25 13:30:00+00
+dd6780a7-142d-49cc-803e-9487ac6b5710	codes:dana@example.org	2024-10-25 13:30:00+00
+98536506-75f5-4a1f-ab36-7d2b10271ea7	codes:noor@example.org	2024-10-25 13:30:00+00
+c898cf0f-7f13-424c-95e4-e3dd5fa19eb1	signups:pat@example.org	2024-10-25 13:30:00+00
 \.
 
 COPY public.shopping_items (id, event_id, "position", store, name, quantity, est_cost_cents, buyer_id, bought, actual_cost_cents) FROM stdin;
-b8b6172e-83b1-4c30-a8e4-91123ca0f18f	371529ad-bfbf-4d41-9ce3-082018131ff8	1	Costco	Plates		8000	de117345-2aba-4a34-818f-42c086aa69b5	f	\N
-c28591ef-550a-400d-8b36-6065db0ad39d	371529ad-bfbf-4d41-9ce3-082018131ff8	2		Ice		1500	\N	t	2000
-7ba85841-07d4-4e82-abe5-e15739e679d7	4428cb85-9613-4477-ba03-21d378e6b170	3	Costco	Plates		8000	\N	f	\N
-ca69a1d5-a7e6-4251-9305-9930edceda52	4428cb85-9613-4477-ba03-21d378e6b170	4		Ice		1500	\N	f	\N
+9c7d9443-3599-4696-9a79-df11d0a3e62a	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	Costco	Plates		8000	f2e8bcbe-2043-4397-9623-40edcb1744f9	f	\N
+ada58d80-f7d6-4651-9766-1ab22043331c	32d133b8-03b8-41f2-9dd7-31068cdf3208	2		Ice		1500	\N	t	2000
+c79d9e9b-fae7-4788-ae9e-52987a6c147a	f24e0d4b-5142-4b4e-8d31-3c20a420effa	3	Costco	Plates		8000	\N	f	\N
+07393b37-7eec-49c4-8933-443af167a2f7	f24e0d4b-5142-4b4e-8d31-3c20a420effa	4		Ice		1500	\N	f	\N
 \.
 
 COPY public.sign_in_codes (id, email, hash, wrong_tries, expires_at, pending_group) FROM stdin;
-1b44fc86-0daf-46d6-a480-0dab4fa39f5c	dana@example.org	a9f376f139962d8520a3e7ec98446d67cffc48d4f8e0a740d5e8da4fb9cb2a20	0	2024-10-25 13:40:00+00	\N
-44a629e2-340e-4c53-9eb0-52ae278909b2	noor@example.org	96b83480102d9015e2e1b089f31cb05e925aa559386f220bf2ecfe088f0778fb	0	2024-10-25 13:40:00+00	{"name":"Elm PTA","timezone":"America/Chicago","currency":"USD","adminName":"Noor Aziz"}
+6a58e49c-ab13-422f-9cd2-86b2f09dd0f1	dana@example.org	dcfde5ffbd594c195c91dde74664417e6959bc022616cc224d5d15541ac4ca4c	0	2024-10-25 13:40:00+00	\N
+064f9285-d6fd-41e5-8794-fa88fbebe9e0	noor@example.org	57c2dc7e51ff2d64c8dc7b53714f2bfbda3564d3efd7617e01eff04e97c63d11	0	2024-10-25 13:40:00+00	{"name":"Elm PTA","timezone":"America/Chicago","currency":"USD","adminName":"Noor Aziz"}
 \.
 
 COPY public.signups (id, spot_id, submission_id, "position", name, email, phone, comment, places, language, cancel_token, status, calendar_sequence, browser_key_hash, confirmation_email_id, reminder_email_id, reminder_sent_at, created_at) FROM stdin;
-3b1a1751-3b3f-4476-8ded-b88bf0450c5c	6c16126b-c74d-470d-abda-6f98b2a721c3	eed72deb-b5bd-40dd-a022-7ff4622f75cc	2	Kim Tran	kim@example.org	\N	\N	1	en	yuKkwk7Jm6rmnqV8B3oONxs_brz8mwXL	cancelled	0	1ebe5fe2dd6022b829060ac564d26fbced18385dfe94de532e99dcbce745a332	c2124704-8e5f-4b00-a4f9-dce9f0d291bc	\N	\N	2024-10-01 16:00:00+00
-1fb04c8a-3e0f-430e-b555-7bbbe14531d1	6c16126b-c74d-470d-abda-6f98b2a721c3	5d145641-1b6f-4a39-a1ef-85cd8b968761	1	Robin Shah	typo@example.org	\N	\N	1	en	Uw3RD9poHTGlpgRWNrEsR9Jn5ob6szpK	confirmed	1	4c1dce23d693d831c81a82f97b143afb8c375efac524e38d2432c527d00bfc0a	6199b530-021d-4f20-a694-50a46283c7db	ee8d822b-a33e-4241-97d1-af29bdd5cffb	2024-10-25 13:00:00+00	2024-10-01 16:00:00+00
-5eb6b5ba-c709-4095-ac12-cee96d2120c8	6c16126b-c74d-470d-abda-6f98b2a721c3	87e237c9-a430-4298-8d6b-8400abd2ee73	3	José Núñez	jose@example.org	555-0100	With my son	2	es	bvKjTNE1olCy907ko1TFna_HFrKdYn93	confirmed	1	9dca9c03a5adeb4eb68a44a2613b52ec57fd83fc20f16cd4d643b6243dc9fdfb	a656bbe7-c155-4cb4-a186-b17c670f8b80	43ce0f3b-7084-409d-9a37-2fd6712f7ee1	2024-10-25 13:00:00+00	2024-10-01 16:00:00+00
-4ab376e0-cc88-47a9-a719-a71173da27eb	6c16126b-c74d-470d-abda-6f98b2a721c3	c04b71ef-e7c6-4a73-8b53-4bd11df33f89	4	Pat Lee	pat@example.org	\N	\N	1	en	GWMgTkBBf9nzGrB8QxoR30RYl3huapab	confirmed	0	f7181766d41644478567a49f86914a14f874f3e1f96157b022ee35015f390beb	30c0bb38-ae5e-4004-9089-73e9de2304e3	\N	\N	2024-10-25 13:30:00+00
+f53604b9-5e91-4b29-b2d5-f6ff5a7972bf	88451356-324f-427c-b764-ab3618e6ae9d	4cdd1388-827c-4001-917c-7ee489606dc2	2	Kim Tran	kim@example.org	\N	\N	1	en	6CHHr3eUpEq2qwEsEAwR7UyAzKnTEXH8	cancelled	0	5ac5a0f1749c6618a02112a276433cf3fee1b201d6c2d2ec7266bad6c964780d	9b6d789b-74da-46c1-a4aa-e216b6046eb9	\N	\N	2024-10-01 16:00:00+00
+17a97db0-e994-4be1-b020-2247d17232a6	88451356-324f-427c-b764-ab3618e6ae9d	8c0505ce-ac01-4ca0-b6b1-4456ba1f0571	1	Robin Shah	typo@example.org	\N	\N	1	en	p20-lhNmjf3UKL9VALZaXa5d7CLukdUU	confirmed	1	fc211241f6517c96ba82fd34a4ecf8459255bbebe3b9082d288edb08282512a5	4c2407b5-32c1-4319-a7d8-916b5de30b63	ce078341-0c76-4ed5-a387-5ca2df33bca5	2024-10-25 13:00:00+00	2024-10-01 16:00:00+00
+3475dea6-997a-4cd1-823c-138b83dde138	88451356-324f-427c-b764-ab3618e6ae9d	152be00d-bbab-4d04-a7a9-17d4a1c335b0	3	José Núñez	jose@example.org	555-0100	With my son	2	es	Js0asNrr69J8H3DcM6ecwU9ZLrZEtPAx	confirmed	1	fc8373c3a2b3d0e903a2643ee59a751d6a84f3e375d058ebf72826fcd2cc5567	5d86bb53-fe30-49c2-9159-7b2d43dbfa31	e2b019c1-25e8-457e-8642-e9c6eaee8040	2024-10-25 13:00:00+00	2024-10-01 16:00:00+00
+0e09c882-84fd-4665-b43a-28827073c683	88451356-324f-427c-b764-ab3618e6ae9d	8c39b7f7-3766-4afe-b0ee-6f644e1357d5	4	Pat Lee	pat@example.org	\N	\N	1	en	05XkTt38L0zJIIUONtP-qofh_DqaR-y9	confirmed	0	7f0db902032bef1a3d5eea1ec6e61d64b6928cf10330073db4700ea349da655e	7af23860-37a0-49fa-ba6a-ae18a69a93b9	\N	\N	2024-10-25 13:30:00+00
 \.
 
 COPY public.spots (id, event_id, area_id, "position", title, instructions, starts_at, ends_at, needed) FROM stdin;
-6c16126b-c74d-470d-abda-6f98b2a721c3	371529ad-bfbf-4d41-9ce3-082018131ff8	\N	1	Ring toss		2024-10-26 18:00:00+00	2024-10-26 22:00:00+00	5
-a9b8243d-431b-4659-9553-566c91a81440	4428cb85-9613-4477-ba03-21d378e6b170	\N	2	Ring toss		2024-12-07 19:00:00+00	2024-12-07 23:00:00+00	5
+88451356-324f-427c-b764-ab3618e6ae9d	32d133b8-03b8-41f2-9dd7-31068cdf3208	\N	1	Ring toss		2024-10-26 18:00:00+00	2024-10-26 22:00:00+00	5
+4da7436f-e879-4cea-bf6f-59104a5f9a16	f24e0d4b-5142-4b4e-8d31-3c20a420effa	\N	2	Ring toss		2024-12-07 19:00:00+00	2024-12-07 23:00:00+00	5
 \.
 
 COPY public.tasks (id, event_id, area_id, "position", title, notes, assignee_id, due_date, status, done_at, done_by, due_notice_on, due_notice_to) FROM stdin;
-5b3f2e1a-bfaf-4772-9297-2d7609c70ca5	371529ad-bfbf-4d41-9ce3-082018131ff8	\N	2	Book the gym	Ask the office	\N	\N	done	2024-10-01 16:00:00+00	90e611b8-23f5-4b04-a51a-ccffe350e84e	\N	\N
-078d000c-859a-4aa9-b1d1-d36b1c313c83	4428cb85-9613-4477-ba03-21d378e6b170	443e5e39-10a3-4018-90ab-5af09458e1d4	3	Buy plates		\N	2024-12-06	todo	\N	\N	\N	\N
-d89de853-0d51-4210-87b6-c4550ad9113f	4428cb85-9613-4477-ba03-21d378e6b170	\N	4	Book the gym	Ask the office	\N	\N	todo	\N	\N	\N	\N
-e07d95d6-813f-4298-865d-d9b9105a288b	371529ad-bfbf-4d41-9ce3-082018131ff8	49c514da-fadc-4082-bd9a-c7172a51b7f5	1	Buy plates		de117345-2aba-4a34-818f-42c086aa69b5	2024-10-25	todo	\N	\N	2024-10-25	de117345-2aba-4a34-818f-42c086aa69b5
+83d02b7c-d201-4b69-8970-87e9297bcfe5	32d133b8-03b8-41f2-9dd7-31068cdf3208	\N	2	Book the gym	Ask the office	\N	\N	done	2024-10-01 16:00:00+00	a9c5d3c2-1487-4593-9bd7-8d749aa49439	\N	\N
+fa635fe0-0608-4362-9307-7cf7a79dc7f7	f24e0d4b-5142-4b4e-8d31-3c20a420effa	8dd39a81-c8be-441b-923a-b52085a2dde9	3	Buy plates		\N	2024-12-06	todo	\N	\N	\N	\N
+9dca5009-39aa-4123-bb0d-10fc1d47550c	f24e0d4b-5142-4b4e-8d31-3c20a420effa	\N	4	Book the gym	Ask the office	\N	\N	todo	\N	\N	\N	\N
+67cc6c27-fcff-4dce-bff3-ae43a4feca7f	32d133b8-03b8-41f2-9dd7-31068cdf3208	e37344bf-faa6-4e65-b3cc-48b1e4c4cc5a	1	Buy plates		f2e8bcbe-2043-4397-9623-40edcb1744f9	2024-10-25	todo	\N	\N	2024-10-25	f2e8bcbe-2043-4397-9623-40edcb1744f9
 \.
 
 COPY public.tokens (hash, email, last_used_at) FROM stdin;
-b938b836756a0f2be37c4649602f617bddd0574ab149271038e12ae3a69d5082	priya@example.org	2024-10-01 16:00:00+00
-ed191df186c7444223aa7057f9af16ee5327d3f496b3b59ad3f18e82e6b899c8	alex@example.org	2024-10-01 16:00:00+00
-abc83399ffbd492974e24a87daaddb4ca41f144f1c8ab07483503780c2ecb092	jordan@example.org	2024-10-25 13:30:00+00
+3ac98b6c162f05e0f663ebb5f89fbb892aa91416db5bb6d6e5175e1a35a5a937	priya@example.org	2024-10-01 16:00:00+00
+4df560b914fe1b211c1418bc3192aa3f9fa7a800c5681edac81835acb78781e2	alex@example.org	2024-10-01 16:00:00+00
+81f7b2329b6f1e7f541dff6b8e80ff06710059196f011413551b4daa1139e3bb	jordan@example.org	2024-10-25 13:30:00+00
 \.
 
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 1, true);
@@ -674,8 +674,6 @@ CREATE INDEX outbox_waiting_by_org ON public.outbox USING btree (org_id, queued_
 
 CREATE INDEX outbox_waiting_in_order ON public.outbox USING btree (recipient, topic, "position") WHERE (recipient IS NOT NULL);
 
-CREATE INDEX quota_uses_age ON public.quota_uses USING btree (used_at);
-
 CREATE INDEX quota_uses_key ON public.quota_uses USING btree (key, used_at);
 
 CREATE INDEX shopping_items_buyer ON public.shopping_items USING btree (buyer_id);
@@ -702,9 +700,9 @@ CREATE INDEX tasks_area ON public.tasks USING btree (area_id);
 
 CREATE INDEX tasks_assignee ON public.tasks USING btree (assignee_id);
 
-CREATE INDEX tasks_due ON public.tasks USING btree (due_date);
-
 CREATE INDEX tasks_event ON public.tasks USING btree (event_id);
+
+CREATE INDEX tasks_untold ON public.tasks USING btree (due_date) WHERE ((status = 'todo'::public.task_status) AND (assignee_id IS NOT NULL) AND ((due_date IS DISTINCT FROM due_notice_on) OR (assignee_id IS DISTINCT FROM due_notice_to)));
 
 CREATE INDEX tokens_email ON public.tokens USING btree (email);
 
