@@ -79,6 +79,7 @@ fieldset {
   background: none;
 }
 legend {
+  max-width: 100%;
   padding: 0;
   font-weight: 600;
 }
@@ -125,6 +126,9 @@ footer {
   flex: 1;
   min-width: 0;
 }
+.masthead {
+  padding: 8px 0;
+}
 .facts > * {
   margin-top: 4px;
 }
@@ -156,6 +160,13 @@ footer {
 .card .icon {
   color: var(--action);
 }
+.shift {
+  flex-wrap: wrap;
+  row-gap: 4px;
+}
+.shift > .grow {
+  flex-basis: 11em;
+}
 .card > .shift + .shift {
   margin-top: 12px;
   padding-top: 12px;
@@ -170,8 +181,16 @@ footer {
   align-items: center;
   gap: 12px;
   min-height: 52px;
+  padding: 6px 0;
   border-top: 1px solid var(--wash);
   cursor: pointer;
+}
+.hours {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 2px 8px;
 }
 .job label:first-of-type {
   margin-top: 12px;

@@ -43,6 +43,7 @@ export * from './layout/Screen';
 export * from './layout/ScrollPage';
 export * from './layout/SectionHeading';
 export * from './layout/Stack';
+export * from './layout/window-width';
 
 export * from './overlays/dialogs';
 export * from './overlays/MenuSheet';

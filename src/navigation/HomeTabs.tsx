@@ -10,7 +10,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type Glyph } from '../components';
+import { Icon, usePageMargin, type Glyph } from '../components';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { EventsScreen } from '../screens/events/EventsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -33,6 +33,7 @@ function tab(title: string, glyph: Glyph): BottomTabNavigationOptions {
 
 export function HomeTabs(): ReactNode {
   const insets = useSafeAreaInsets();
+  const paddingHorizontal = usePageMargin() - space.edge;
   return (
     <Tabs.Navigator
       // The tab bar already keeps these screens clear of the home bar.
@@ -50,7 +51,7 @@ export function HomeTabs(): ReactNode {
         headerShown: false,
         tabBarInactiveTintColor: colors.inkFaint,
         tabBarLabelStyle: textStyles.tag,
-        tabBarStyle: { height: BAR_HEIGHT + insets.bottom, paddingTop: space.xs },
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom, paddingTop: space.xs, paddingHorizontal },
       }}
     >
       <Tabs.Screen name="Events" component={EventsScreen} options={tab('Events', PartyPopper)} />

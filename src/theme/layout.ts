@@ -9,6 +9,8 @@ export const sizes = {
   icon: 20,
   /** The widest that content grows on a laptop. */
   column: 680,
+  /** Under this width, rows and toolbars take their compact form. */
+  roomyFrom: 375,
   /** Room under a list, so that its last row scrolls clear of the floating button. */
   floatingClearance: 104,
 } as const;

@@ -60,7 +60,28 @@ export async function expectAccessible(page) {
   ).toEqual([]);
 }
 
+/** Runs in the page. The app clips what overflows, so the document's width alone would not show it. */
+function textsStickingOut() {
+  const isMeantTo = (element) => {
+    if (!element) return false;
+    const { overflowX, textOverflow } = getComputedStyle(element);
+    return (
+      overflowX === 'auto' || textOverflow === 'ellipsis' || element.inert || isMeantTo(element.parentElement)
+    );
+  };
+  const range = document.createRange();
+  return [...document.querySelectorAll('body *')]
+    .flatMap((element) => [...element.childNodes].filter((node) => node instanceof Text))
+    .filter((text) => {
+      range.selectNode(text);
+      const { left, right } = range.getBoundingClientRect();
+      return (left < 0 || right > innerWidth) && !isMeantTo(text.parentElement);
+    })
+    .map((text) => text.data);
+}
+
 export async function expectNoSidewaysScroll(page) {
+  await expect.poll(() => page.evaluate(textsStickingOut)).toEqual([]);
   expect(await page.evaluate(() => document.documentElement.scrollWidth - innerWidth)).toBeLessThanOrEqual(0);
 }
 

@@ -41,6 +41,7 @@ export function Button({
   const [isPending, setIsPending] = useState(false);
   const isBusy = busy === true || isPending;
   const ink = INKS[variant];
+  const isLink = variant === 'link' || variant === 'dangerLink';
 
   function press(): void {
     if (isBusy) return;
@@ -63,11 +64,7 @@ export function Button({
       ) : (
         icon && <Icon glyph={icon} color={ink} />
       )}
-      <Text
-        variant={variant === 'link' || variant === 'dangerLink' ? 'label' : 'strong'}
-        color={ink}
-        centered
-      >
+      <Text variant={isLink ? 'label' : 'strong'} color={ink} centered={!(isLink && icon)}>
         {label}
       </Text>
     </Touchable>
@@ -89,10 +86,10 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: corners.row,
   },
-  primary: { backgroundColor: colors.action },
+  primary: { backgroundColor: colors.action, outlineOffset: 2 },
   secondary: { backgroundColor: colors.card, ...lift.card },
   soft: { backgroundColor: colors.actionWash },
-  danger: { backgroundColor: colors.dangerInk },
+  danger: { backgroundColor: colors.dangerInk, outlineOffset: 2 },
   link: bare,
   dangerLink: bare,
 });

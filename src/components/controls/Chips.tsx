@@ -53,7 +53,11 @@ interface ChipsProps<Value> {
 /** One choice among a few. */
 export function Chips<Value>({ label, choices, value, onChange, scrolls }: ChipsProps<Value>): ReactNode {
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, !scrolls && styles.wrapping]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, scrolls ? styles.scrolling : styles.wrapping]}
+    >
       {choices.map((choice) => (
         <Chip
           key={String(choice.value)}
@@ -67,7 +71,12 @@ export function Chips<Value>({ label, choices, value, onChange, scrolls }: Chips
   );
   if (!scrolls) return group;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       {group}
     </ScrollView>
   );
@@ -76,6 +85,9 @@ export function Chips<Value>({ label, choices, value, onChange, scrolls }: Chips
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', columnGap: space.sm },
   wrapping: { flexWrap: 'wrap' },
+  // It reaches over the page's margins, so that chips slide out at the screen's edge.
+  scroller: { marginHorizontal: -space.edge },
+  scrolling: { paddingHorizontal: space.edge },
   target: {
     minHeight: sizes.touch,
     minWidth: sizes.touch,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, lift, space } from '../../theme';
+import { usePageMargin } from '../layout/window-width';
 import { Button, type ButtonProps } from './Button';
 
 /** A screen's main action. It goes after the list that it floats over. */
@@ -11,13 +12,13 @@ export function FloatingAction({
   ...props
 }: Pick<ButtonProps, 'label' | 'onPress' | 'icon'>): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <Button icon={icon} style={[styles.floating, { bottom: bottom + space.lg }]} {...props} />;
+  const right = usePageMargin();
+  return <Button icon={icon} style={[styles.floating, { right, bottom: bottom + space.lg }]} {...props} />;
 }
 
 const styles = StyleSheet.create({
   floating: {
     position: 'absolute',
-    right: space.edge,
     borderRadius: corners.full,
     paddingHorizontal: space.edge,
     ...lift.floating,

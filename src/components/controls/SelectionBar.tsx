@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme';
 import { Text } from '../basics/Text';
 import { Row } from '../layout/Stack';
+import { usePageMargin } from '../layout/window-width';
 import { Button } from './Button';
 
 interface SelectionBarProps {
@@ -17,7 +18,7 @@ interface SelectionBarProps {
 export function SelectionBar({ count, onDone, children }: SelectionBarProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingBottom: bottom + space.xs }]}>
+    <View style={[styles.bar, { paddingHorizontal: usePageMargin(), paddingBottom: bottom + space.xs }]}>
       <Row spread>
         <Text variant="row" role="status">
           {count} selected
@@ -33,7 +34,6 @@ export function SelectionBar({ count, onDone, children }: SelectionBarProps): Re
 
 const styles = StyleSheet.create({
   bar: {
-    paddingHorizontal: space.edge,
     borderTopWidth: 1,
     borderTopColor: colors.line,
     backgroundColor: colors.card,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { motion } from '../../theme';
+import { colors, motion } from '../../theme';
 import { spaceKeyProps } from './space-key';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -14,7 +14,12 @@ export function Touchable({ style, role = 'button', onPress, ...props }: Touchab
     <Pressable
       role={role}
       onPress={() => onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.focusRing,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
       {...(role !== 'button' && spaceKeyProps(onPress))}
       {...props}
     />
@@ -22,6 +27,7 @@ export function Touchable({ style, role = 'button', onPress, ...props }: Touchab
 }
 
 const styles = StyleSheet.create({
+  focusRing: { outlineColor: colors.action },
   pressed: { opacity: motion.pressedOpacity },
   disabled: { opacity: motion.disabledOpacity },
 });

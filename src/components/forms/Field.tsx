@@ -37,6 +37,7 @@ export const fieldStyles = StyleSheet.create({
     borderColor: colors.fieldBorder,
     borderRadius: corners.field,
     backgroundColor: colors.field,
+    outlineColor: colors.action,
   },
   button: { justifyContent: 'center' },
   text: { ...textStyles.input, color: colors.ink },

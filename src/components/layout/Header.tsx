@@ -6,6 +6,7 @@ import { space } from '../../theme';
 import { Text } from '../basics/Text';
 import { IconButton } from '../controls/IconButton';
 import { Row, Stack } from './Stack';
+import { usePageMargin } from './window-width';
 
 interface HeaderProps {
   title: string;
@@ -17,7 +18,7 @@ interface HeaderProps {
 /** The top of a Home tab: a large title under its caption. */
 export function TabHeader({ title, caption, children }: HeaderProps): ReactNode {
   return (
-    <Row style={styles.header}>
+    <Row style={[styles.header, { paddingHorizontal: usePageMargin() }]}>
       <Stack grow>
         <Text variant="detail" numberOfLines={1}>
           {caption}
@@ -35,7 +36,7 @@ export function TabHeader({ title, caption, children }: HeaderProps): ReactNode 
 export function BackHeader({ title, caption, children }: HeaderProps): ReactNode {
   const navigation = useNavigation();
   return (
-    <Row gap="md" style={styles.header}>
+    <Row gap="md" style={[styles.header, { paddingHorizontal: usePageMargin() }]}>
       <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.dispatch(StackActions.pop())} />
       <Stack grow>
         <Text variant="heading" role="heading" aria-level={1} numberOfLines={2}>
@@ -53,5 +54,5 @@ export function BackHeader({ title, caption, children }: HeaderProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: space.edge, paddingTop: space.lg, paddingBottom: space.sm },
+  header: { paddingTop: space.lg, paddingBottom: space.sm },
 });

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { tabOrderProps } from './tab-order';
 
 interface ListCellProps extends Pick<ViewProps, 'style' | 'onLayout' | 'children'> {
   ref?: Ref<View>;
@@ -15,7 +16,12 @@ export function ListCell({ ref, style, onLayout, children }: ListCellProps): Rea
     currentHandler.current = onLayout;
   }, [onLayout]);
   return (
-    <View ref={ref} style={style} onLayout={(event) => currentHandler.current?.(event)}>
+    <View
+      ref={ref}
+      {...tabOrderProps?.row}
+      style={style}
+      onLayout={(event) => currentHandler.current?.(event)}
+    >
       {children}
     </View>
   );

@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { RefreshControl, type ScrollViewProps } from 'react-native';
+import { Platform, RefreshControl, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../theme';
 import { refetchAll, type Query } from '../feedback/Loaded';
+import { usePageMargin } from './window-width';
 
 type PageScrollProps = Pick<
   ScrollViewProps,
-  'refreshControl' | 'contentContainerStyle' | 'keyboardShouldPersistTaps'
+  'refreshControl' | 'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'tabIndex'
 >;
 
 /** What every scrolling page shares: its margins, and pull to refresh for the queries that it shows. */
@@ -21,8 +22,10 @@ export function usePageScroll(refreshes: Query[] | undefined): PageScrollProps {
 
   return {
     keyboardShouldPersistTaps: 'handled',
+    // A viewer's page may hold no control, and a keyboard must still be able to scroll it.
+    ...(Platform.OS === 'web' && { tabIndex: 0 }),
     contentContainerStyle: {
-      paddingHorizontal: space.edge,
+      paddingHorizontal: usePageMargin(),
       paddingTop: space.sm,
       paddingBottom: bottom + sizes.floatingClearance,
     },

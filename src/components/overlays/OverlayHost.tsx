@@ -1,6 +1,6 @@
 import { PortalProvider } from '@gorhom/portal';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { OpenDialog } from './OpenDialog';
 import { Overlays } from './pile';
 import { ToastOutlet } from './ToastOutlet';
@@ -11,7 +11,8 @@ interface OverlayHostProps {
 
 /** Where sheets, dialogs and toasts are drawn. It also keeps screens and their toasts above the keyboard. */
 export function OverlayHost({ children }: OverlayHostProps): ReactNode {
-  const isCovered = !Overlays.useIsEmpty();
+  // A browser's modal dialog does this by itself.
+  const isCovered = !Overlays.useIsEmpty() && Platform.OS !== 'web';
   return (
     <PortalProvider>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -1,8 +1,11 @@
 import { matchesSearch } from '@bunting/core';
-import { useState, type ReactNode } from 'react';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Fragment, useState, type ReactNode } from 'react';
+import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import type { Choice } from '../controls/Chips';
 import { SearchField } from '../controls/SearchField';
+import { Divider } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
 import { Stack } from '../layout/Stack';
 import { Sheet } from './Sheet';
@@ -26,8 +29,17 @@ function Matches({ choices, onChoose }: PickerSheetProps): ReactNode {
         <SearchField label="Search" value={search} onChange={setSearch} />
       )}
       <Stack>
-        {matches.slice(0, MOST_SHOWN).map(({ value, label, detail }) => (
-          <ListRow key={value} flat title={label} detail={detail} onPress={() => onChoose(value)} />
+        {matches.slice(0, MOST_SHOWN).map(({ value, label, detail }, index) => (
+          <Fragment key={value}>
+            {index > 0 && <Divider />}
+            <ListRow
+              flat
+              title={label}
+              detail={detail}
+              trailing={<Icon glyph={ChevronRight} color="inkFaint" />}
+              onPress={() => onChoose(value)}
+            />
+          </Fragment>
         ))}
       </Stack>
       {matches.length > MOST_SHOWN && <Text variant="detail">Search to find the others.</Text>}

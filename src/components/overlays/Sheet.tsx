@@ -69,7 +69,7 @@ function Panel({ title, onClose, children, footer, pinned }: SheetProps): ReactN
         style={[styles.content, { paddingBottom: footer ? space.sm : bottom + space.xl }]}
       >
         <Row style={styles.header}>
-          <Text variant="heading" role="heading" aria-level={2} grow>
+          <Text variant="heading" role="heading" aria-level={2} grow style={styles.title}>
             {title}
           </Text>
           <IconButton variant="bare" icon={X} label="Close" onPress={onClose} />
@@ -112,5 +112,6 @@ const styles = StyleSheet.create({
   handle: { width: 36, height: 4, borderRadius: corners.full, backgroundColor: colors.line },
   content: { paddingHorizontal: space.edge, gap: space.md },
   footer: { paddingHorizontal: space.edge, paddingTop: space.sm, gap: space.sm },
-  header: { marginRight: -space.md, marginBottom: -space.sm },
+  header: { alignItems: 'flex-start', marginRight: -space.md, marginBottom: -space.sm },
+  title: { paddingVertical: space.sm },
 });

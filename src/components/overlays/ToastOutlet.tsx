@@ -28,7 +28,7 @@ export function ToastOutlet({ overSheet }: ToastOutletProps): ReactNode {
   return (
     <View style={[styles.lane, position]}>
       <View role={isFailure ? 'alert' : 'status'} style={[styles.toast, isFailure && styles.failure]}>
-        <Text variant="label" color="onSolid" style={styles.text}>
+        <Text variant="label" color="onSolid" numberOfLines={action && 2} style={styles.text}>
           {text}
         </Text>
         {action && (

@@ -13,6 +13,7 @@ import {
   Row,
   Screen,
   TabHeader,
+  useIsCramped,
 } from '../../components';
 import { useBoard } from '../../contexts/BoardContext';
 import { useEvents } from '../../services/events.service';
@@ -74,6 +75,7 @@ function NoEvents({ period, isFirst }: { period: Period; isFirst: boolean }): Re
 export function EventsScreen(): ReactNode {
   const { org, canEdit } = useBoard();
   const query = useEvents();
+  const isCramped = useIsCramped();
   const [period, setPeriod] = useState<Period>('upcoming');
   const [sheet, setSheet] = useState<'new' | 'repeat'>();
   const events = byPeriod(query.data ?? [], useNow());
@@ -99,7 +101,8 @@ export function EventsScreen(): ReactNode {
                   <Button
                     variant="link"
                     icon={Repeat}
-                    label="Repeat an event"
+                    label={isCramped ? 'Repeat' : 'Repeat an event'}
+                    spokenLabel="Repeat an event"
                     onPress={() => setSheet('repeat')}
                   />
                 )}

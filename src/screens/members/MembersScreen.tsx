@@ -12,6 +12,7 @@ import {
   SectionHeading,
   Tag,
   Text,
+  useIsCramped,
 } from '../../components';
 import { useBoard } from '../../contexts/BoardContext';
 import { useMembers } from '../../services/members.service';
@@ -39,23 +40,24 @@ interface MemberRowProps {
 
 function MemberRow({ member: { id, name, email, role, status }, onPress }: MemberRowProps): ReactNode {
   const { me } = useBoard();
+  const isCramped = useIsCramped();
+  const isFormer = status === 'removed';
+  const roleTag = <Tag label={ROLE_DESCRIPTIONS[role].label} tone={role === 'admin' ? 'action' : 'plain'} />;
   return (
     <ListRow
       title={id === me.id ? `${name} (you)` : name}
       detail={name === email ? undefined : email}
       leading={<Avatar name={name} size={40} />}
       tags={
-        status === 'removed' && (
+        isFormer ? (
           <Text variant="chip" color="actionInk">
             Invite again
           </Text>
+        ) : (
+          isCramped && roleTag
         )
       }
-      trailing={
-        status !== 'removed' && (
-          <Tag label={ROLE_DESCRIPTIONS[role].label} tone={role === 'admin' ? 'action' : 'plain'} />
-        )
-      }
+      trailing={!isFormer && !isCramped && roleTag}
       onPress={onPress}
     />
   );

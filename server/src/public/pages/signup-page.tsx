@@ -55,7 +55,7 @@ function Masthead(props: SignupPageProps): VNode {
   return (
     <>
       <div class="row">
-        <p class="soft grow">{words.event.needsYourHelp(event.organizationName)}</p>
+        <p class="soft grow masthead">{words.event.needsYourHelp(event.organizationName)}</p>
         {otherLanguages(language).map((other) => (
           <a class="link" lang={other} href={pathOf({ ...props, language: other })}>
             {catalogs[other].languageName}

@@ -37,8 +37,9 @@ function JobCard({ job, language, field, picked }: Picking & { job: Job<PublicSp
               data-from={spot.startsLocal}
               data-to={spot.endsLocal}
             />
-            <span class="grow">{formatTimeSpan(spot, { language })}</span>{' '}
-            <Availability spot={spot} language={language} />
+            <span class="grow hours">
+              {formatTimeSpan(spot, { language })} <Availability spot={spot} language={language} />
+            </span>
           </label>
         ))}
       </fieldset>

@@ -14,7 +14,8 @@ interface WelcomePageProps {
 
 export function WelcomePage({ title, lead, children, footer }: WelcomePageProps): ReactNode {
   return (
-    <Screen banner={<Flags />}>
+    <Screen>
+      <Flags />
       <ScrollPage>
         <Stack gap="lg" style={styles.column}>
           <Stack gap="xs">

@@ -2,7 +2,17 @@ import type { Contact } from '@bunting/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Card, ContactLink, IconButton, Row, Stack, Tag, Text } from '../../../components';
+import {
+  Avatar,
+  Card,
+  ContactLink,
+  IconButton,
+  Row,
+  Stack,
+  Tag,
+  Text,
+  useIsCramped,
+} from '../../../components';
 import { space } from '../../../theme';
 import { KINDS } from './kinds';
 
@@ -14,10 +24,11 @@ interface ContactCardProps {
 
 export function ContactCard({ contact, onEdit }: ContactCardProps): ReactNode {
   const { kind, name, company, phone, email, notes } = contact;
+  const isCramped = useIsCramped();
   return (
     <Card style={styles.card}>
-      <Row gap="md">
-        <Avatar name={name} size={40} />
+      <Row gap="md" style={styles.top}>
+        {!isCramped && <Avatar name={name} size={40} />}
         <Stack grow gap="xs">
           <Text variant="strong" role="heading" aria-level={2}>
             {name}
@@ -46,5 +57,6 @@ export function ContactCard({ contact, onEdit }: ContactCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm },
+  top: { alignItems: 'flex-start' },
   links: { rowGap: 0, marginVertical: -space.xs },
 });

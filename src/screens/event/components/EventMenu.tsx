@@ -1,4 +1,4 @@
-import type { PlannedEvent } from '@bunting/core';
+import { formatWhen, joinDetails, type PlannedEvent } from '@bunting/core';
 import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -55,6 +55,7 @@ export function EventMenu({ event, isOpen, onClose }: EventMenuProps): ReactNode
         canEdit && { label: 'Delete event', icon: Trash, destroys: true, onPress: askAndDelete },
       ]}
     >
+      <Text selectable>{joinDetails(formatWhen(event), event.location)}</Text>
       {event.description ? <Text color="inkSoft">{event.description}</Text> : null}
     </MenuSheet>
   );

@@ -1,13 +1,13 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text, Touchable } from '../../../components';
+import { Text, Touchable, usePageMargin } from '../../../components';
 import { colors, sizes, space } from '../../../theme';
 
 /** Each segment is as wide as its name, so that all five fit a small phone. With large text the bar scrolls. */
 export function SegmentBar({ state, navigation }: MaterialTopTabBarProps): ReactNode {
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { paddingHorizontal: usePageMargin() - space.edge }]}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.fill}>
         <View role="tablist" style={styles.segments}>
           {state.routes.map(({ key, name }, index) => {

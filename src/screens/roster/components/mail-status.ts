@@ -2,7 +2,7 @@ import type { Signup } from '@bunting/core';
 import type { Tone } from '../../../theme';
 
 export const MAIL_STATUSES: Record<Signup['reminder'], { words: string; tone: Tone }> = {
-  scheduled: { words: 'goes the day before', tone: 'plain' },
+  scheduled: { words: 'scheduled', tone: 'plain' },
   none: { words: 'not due', tone: 'plain' },
   waiting: { words: 'waiting', tone: 'caution' },
   sent: { words: 'sent', tone: 'good' },

@@ -1,7 +1,7 @@
 import { formatAmount, formatDayFrom, joinDetails, type EventFile, type Expense } from '@bunting/core';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
-import { ListRow, Text } from '../../../../components';
+import { ListRow, Text, useIsCramped } from '../../../../components';
 import { useBoard } from '../../../../contexts/BoardContext';
 import { Thumbnail, Tile } from '../../uploads/Thumbnail';
 
@@ -14,12 +14,14 @@ interface ExpenseRowProps {
 
 export function ExpenseRow({ expense, payerName, receipt, onOpen }: ExpenseRowProps): ReactNode {
   const { today, currency } = useBoard().org;
+  const isCramped = useIsCramped();
+  const amount = <Text variant="row">{formatAmount(expense.amountCents, currency)}</Text>;
   return (
     <ListRow
       leading={receipt ? <Thumbnail file={receipt} /> : <Tile icon={ReceiptText} empty />}
       title={expense.description}
       detail={joinDetails(payerName, formatDayFrom(today, expense.spentOn), !receipt && 'no receipt')}
-      trailing={<Text variant="row">{formatAmount(expense.amountCents, currency)}</Text>}
+      {...(isCramped ? { tags: amount } : { trailing: amount })}
       onPress={onOpen}
     />
   );

@@ -1,10 +1,18 @@
-import { amountAsTyped, formatAmount, type EventFile, type Expense } from '@bunting/core';
+import {
+  amountAsTyped,
+  formatAmount,
+  formatDayFrom,
+  joinDetails,
+  type EventFile,
+  type Expense,
+} from '@bunting/core';
 import type { ReactNode } from 'react';
 import {
   ChoiceField,
   choicesOf,
   FormSheet,
   MomentField,
+  Text,
   TextField,
   useForm,
   type Form,
@@ -100,6 +108,14 @@ export function ExpenseSheet({ eventId, expense, receipt, onClose }: ExpenseShee
       onClose={onClose}
     >
       {canEdit && <ExpenseFields form={form} expense={expense} />}
+      {!canEdit && expense && (
+        <Text color="inkSoft">
+          {joinDetails(
+            `You paid ${formatAmount(expense.amountCents, org.currency)}`,
+            formatDayFrom(org.today, spentOn),
+          )}
+        </Text>
+      )}
       <ReceiptField form={form} receipt={receipt} />
     </FormSheet>
   );

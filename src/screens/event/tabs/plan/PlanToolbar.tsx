@@ -5,7 +5,16 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Button, Chips, IconButton, Row, SearchField, Stack } from '../../../../components';
+import {
+  Button,
+  Chips,
+  IconButton,
+  Row,
+  SearchField,
+  Stack,
+  useIsCramped,
+  type Glyph,
+} from '../../../../components';
 import { useBoard } from '../../../../contexts/BoardContext';
 import { TASK_FILTERS, type Narrowing, type TaskFilter } from './plan-rows';
 
@@ -20,6 +29,9 @@ interface PlanToolbarProps {
 export function PlanToolbar({ tasks, narrowing, onFilter, onSearch, onTool }: PlanToolbarProps): ReactNode {
   const { canEdit } = useBoard();
   const [isSearching, setIsSearching] = useState(false);
+  const isCramped = useIsCramped();
+  // Without their icons, all four tools fit one line.
+  const ifRoomy = (icon: Glyph): Glyph | undefined => (isCramped && canEdit ? undefined : icon);
 
   const filters = (Object.keys(TASK_FILTERS) as TaskFilter[]).map((value) => {
     const needsAttention = value === 'Overdue' || value === 'Unassigned';
@@ -44,18 +56,23 @@ export function PlanToolbar({ tasks, narrowing, onFilter, onSearch, onTool }: Pl
         </Row>
       ) : (
         <Row spread wrap gap="xs">
-          <Button variant="link" icon={Search} label="Search" onPress={() => setIsSearching(true)} />
+          <Button variant="link" icon={ifRoomy(Search)} label="Search" onPress={() => setIsSearching(true)} />
           {canEdit && (
             <>
-              <Button variant="link" icon={ListChecks} label="Select" onPress={() => onTool('select')} />
               <Button
                 variant="link"
-                icon={ClipboardPaste}
+                icon={ifRoomy(ListChecks)}
+                label="Select"
+                onPress={() => onTool('select')}
+              />
+              <Button
+                variant="link"
+                icon={ifRoomy(ClipboardPaste)}
                 label="Paste"
                 spokenLabel="Paste a plan"
                 onPress={() => onTool('paste')}
               />
-              <Button variant="link" icon={Layers} label="Areas" onPress={() => onTool('areas')} />
+              <Button variant="link" icon={ifRoomy(Layers)} label="Areas" onPress={() => onTool('areas')} />
             </>
           )}
         </Row>

@@ -21,6 +21,7 @@ export function ItemRow({ item, buyerName, onOpen, onTick }: ItemRowProps): Reac
         quantity,
         estCostCents > 0 && `Est.\u00a0${formatAmount(estCostCents, org.currency)}`,
         actualCostCents !== null && `Paid\u00a0${formatAmount(actualCostCents, org.currency)}`,
+        buyerName,
       )}
       done={bought}
       onPress={mayBuy ? onOpen : undefined}

@@ -65,27 +65,31 @@ export function VolunteersTab({ event, navigation, route }: EventTabProps<'Volun
             (!onlyShort || placesLeft(spot) > 0) && (!area || (spot.areaId ?? NO_AREA.id) === area.id),
         );
         const openSpot = spots.find(({ id }) => id === openSpotId);
+        // The first day's heading carries the filter, so it stays when nothing matches.
+        const [firstDay, ...rows] = rowsOf(shown);
         const header = (
           <Stack gap="sm">
             <Outreach event={event} spots={spots} signups={signups} />
-            <Row wrap>
+            <SectionHeading title={firstDay ? formatDay(firstDay.key) : 'Spots'}>
               <Chip label="Needs people" selected={onlyShort} onPress={() => setOnlyShort(!onlyShort)} />
-              {area && (
+            </SectionHeading>
+            {area && (
+              <Row>
                 <Chip
                   label={area.name}
                   icon={X}
                   selected
                   onPress={() => navigation.setParams({ areaId: undefined })}
                 />
-              )}
-            </Row>
+              </Row>
+            )}
           </Stack>
         );
 
         return (
           <>
             <List
-              items={rowsOf(shown)}
+              items={rows}
               keyOf={({ key }) => key}
               kindOf={({ kind }) => kind}
               renderItem={(row) =>

@@ -51,8 +51,14 @@ export function AreaHeading({
         <Icon glyph={isCollapsed ? ChevronRight : ChevronDown} />
         <Stack grow>
           <Row wrap style={styles.names}>
-            <Text variant="section">{name}</Text>
-            {lead && <Text variant="detail">{lead.name.split(' ')[0]} leads</Text>}
+            <Text variant="section" numberOfLines={2}>
+              {name}
+            </Text>
+            {lead && (
+              <Text variant="detail" numberOfLines={1}>
+                {lead.name.split(' ')[0]} leads
+              </Text>
+            )}
           </Row>
           {total > 0 && (
             <Row wrap>
