@@ -15,7 +15,7 @@ const styles = {
   card: `margin:0 0 16px;padding:16px;background:${palette.card};border:1px solid ${palette.line};border-radius:16px`,
   code: 'font-size:32px;font-weight:700;letter-spacing:6px;text-align:center',
   link: `display:inline-block;padding:12px 20px 4px 0;color:${palette.actionInk};font-weight:600`,
-  button: `display:inline-block;padding:14px 24px;border-radius:16px;background:${palette.action};color:${palette.onSolid};font-weight:600;text-decoration:none`,
+  button: `display:inline-block;padding:14px 24px;border-radius:16px;background:${palette.action};color:${palette.onSolid};font-weight:600;text-align:center;text-decoration:none`,
   columns: 'width:100%;margin-top:8px;border-spacing:0;table-layout:fixed;font-size:15px',
   before: `padding:10px 10px 10px 0;vertical-align:top;color:${palette.inkSoft}`,
   after: `padding:10px;vertical-align:top;border-radius:12px;background:${palette.goodWash};color:${palette.goodInk}`,

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { colors, corners, lift, sizes, space } from '../../theme';
 import { Icon, type Glyph } from '../basics/Icon';
 import { Text } from '../basics/Text';
+import { useDialog } from '../overlays/dialogs';
 import { showFailure } from '../overlays/toasts';
 import { Touchable } from './Touchable';
 
@@ -40,6 +41,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const [isPending, setIsPending] = useState(false);
   const isBusy = busy === true || isPending;
+  // While it waits for an answer to its own question, nothing is under way yet.
+  const isSpinning = useDialog(({ question }) => isBusy && question === null);
   const ink = INKS[variant];
   const isLink = variant === 'link' || variant === 'dangerLink';
 
@@ -59,7 +62,7 @@ export function Button({
       aria-label={spokenLabel ?? label}
       style={[styles.button, styles[variant], style]}
     >
-      {isBusy ? (
+      {isSpinning ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
         icon && <Icon glyph={icon} color={ink} />

@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, corners, motion, sizes, space } from '../../theme';
 import { Text } from '../basics/Text';
@@ -45,12 +45,15 @@ function Panel({ title, onClose, children, footer, pinned }: SheetProps): ReactN
   const height = Math.ceil(HANDLE_HEIGHT + contentHeight + (footer ? footerHeight : 0));
   const snapPoints = useMemo(() => [height], [height]);
   const { top, bottom } = useSafeAreaInsets();
+  const topInset = top + space.xl;
+  const scrolls = height > useWindowDimensions().height - topInset;
+
   return (
     <BottomSheet
       // The library's own sizing would leave the footer out. It caps this height at the screen's.
       enableDynamicSizing={false}
       snapPoints={snapPoints}
-      topInset={top + space.xl}
+      topInset={topInset}
       enablePanDownToClose={!pinned}
       enableContentPanningGesture={false}
       enableOverDrag={false}
@@ -79,7 +82,7 @@ function Panel({ title, onClose, children, footer, pinned }: SheetProps): ReactN
       {footer ? (
         <View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom: bottom + space.lg }]}
+          style={[styles.footer, scrolls && styles.ruled, { paddingBottom: bottom + space.lg }]}
         >
           {footer}
         </View>
@@ -112,6 +115,8 @@ const styles = StyleSheet.create({
   handle: { width: 36, height: 4, borderRadius: corners.full, backgroundColor: colors.line },
   content: { paddingHorizontal: space.edge, gap: space.md },
   footer: { paddingHorizontal: space.edge, paddingTop: space.sm, gap: space.sm },
+  // A shadow, since a border would change the height that it depends on.
+  ruled: { boxShadow: `0 -1px 0 ${colors.line}` },
   header: { alignItems: 'flex-start', marginRight: -space.md, marginBottom: -space.sm },
   title: { paddingVertical: space.sm },
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, corners, lift, sizes, space } from '../../theme';
 import { Text } from '../basics/Text';
 import { Touchable } from '../controls/Touchable';
+import { usePageMargin } from '../layout/window-width';
 import { ToastOutlets } from './pile';
 import { attempt, hideToast, useToast } from './toasts';
 
@@ -18,6 +19,7 @@ export function ToastOutlet({ overSheet }: ToastOutletProps): ReactNode {
   const isTopmost = ToastOutlets.useIsTopmost();
   const toast = useToast((state) => state.toast);
   const { top, bottom } = useSafeAreaInsets();
+  const margin = usePageMargin();
 
   if (!toast || !isTopmost) return null;
   const { text, action, isFailure } = toast;
@@ -26,7 +28,7 @@ export function ToastOutlet({ overSheet }: ToastOutletProps): ReactNode {
     overSheet || isFailure ? { top: top + space.lg } : { bottom: bottom + ABOVE_FLOATING_ACTION };
 
   return (
-    <View style={[styles.lane, position]}>
+    <View style={[styles.lane, position, { left: margin, right: margin }]}>
       <View role={isFailure ? 'alert' : 'status'} style={[styles.toast, isFailure && styles.failure]}>
         <Text variant="label" color="onSolid" numberOfLines={action && 2} style={styles.text}>
           {text}
@@ -50,13 +52,7 @@ export function ToastOutlet({ overSheet }: ToastOutletProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lane: {
-    position: 'absolute',
-    left: space.edge,
-    right: space.edge,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  lane: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import { canChangeShoppingItem, formatAmount, joinDetails, type ShoppingItem } f
 import type { ReactNode } from 'react';
 import { Avatar, Checkbox, ListRow } from '../../../../components';
 import { useBoard } from '../../../../contexts/BoardContext';
+import { firstName } from '../../../../utils/first-name';
 
 interface ItemRowProps {
   item: ShoppingItem;
@@ -21,7 +22,7 @@ export function ItemRow({ item, buyerName, onOpen, onTick }: ItemRowProps): Reac
         quantity,
         estCostCents > 0 && `Est.\u00a0${formatAmount(estCostCents, org.currency)}`,
         actualCostCents !== null && `Paid\u00a0${formatAmount(actualCostCents, org.currency)}`,
-        buyerName,
+        buyerName && firstName(buyerName),
       )}
       done={bought}
       onPress={mayBuy ? onOpen : undefined}

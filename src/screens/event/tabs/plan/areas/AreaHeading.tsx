@@ -4,8 +4,19 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Checkbox, Icon, ProgressBar, Row, Stack, Tag, Text, Touchable } from '../../../../../components';
+import {
+  Checkbox,
+  Icon,
+  ProgressBar,
+  Row,
+  Stack,
+  Tag,
+  Text,
+  Touchable,
+  useIsCramped,
+} from '../../../../../components';
 import { sizes, space } from '../../../../../theme';
+import { firstName } from '../../../../../utils/first-name';
 import type { IdSet } from '../../../../../utils/use-id-set';
 import type { Section } from '../plan-rows';
 
@@ -30,6 +41,7 @@ export function AreaHeading({
   onSelect,
 }: AreaHeadingProps): ReactNode {
   const { name, shown, total, done, overdue, coverage } = section;
+  const isCramped = useIsCramped();
   const coverageInk = coverage.spotsShort > 0 ? 'cautionInk' : 'goodInk';
 
   return (
@@ -56,13 +68,13 @@ export function AreaHeading({
             </Text>
             {lead && (
               <Text variant="detail" numberOfLines={1}>
-                {lead.name.split(' ')[0]} leads
+                {firstName(lead.name)} leads
               </Text>
             )}
           </Row>
           {total > 0 && (
             <Row wrap>
-              <ProgressBar share={shareOf(done, total)} width={48} />
+              {!isCramped && <ProgressBar share={shareOf(done, total)} width={48} />}
               <Text variant="detail">{`${done} of ${total} done`}</Text>
               {overdue > 0 && <Tag tone="danger" label={`${overdue} overdue`} />}
             </Row>
