@@ -27,7 +27,7 @@ test('postponing says what moves and who is told, before it saves', async ({
   await page.getByRole('checkbox', { name: 'Start every spot 1 hour later' }).uncheck();
   await button(page, 'Save').click();
   await expect(sheet(page, 'Save this change?')).toContainText(
-    '1 volunteer spot and 1 due date will move with the event. 1 volunteer and 2 board members will be told.',
+    '1 volunteer spot and 1 due date will move with the event. 1 spot will lie outside its new hours. 1 volunteer and 2 board members will be told.',
   );
   expect(await bunting.mailTo('pat@example.org')).toHaveLength(1);
   await button(page, 'Save and tell them').click();
