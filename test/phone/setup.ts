@@ -3,7 +3,7 @@ import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 // A real server answers in its own time, outside any act(), so tests wait for what they expect to see.
 beforeEach(() => {
