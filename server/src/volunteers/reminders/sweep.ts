@@ -14,7 +14,7 @@ import { confirmedShifts, isConfirmed, type Shift } from '../shifts';
 import { isReminderDue, LONGEST_NOTICE_HOURS } from './timing';
 
 /** Few enough that writing their emails holds up neither the server's visitors nor the event's signups. */
-const ADDRESSES_AT_ONCE = 20;
+const ADDRESSES_AT_ONCE = 10;
 
 interface Batch {
   eventId: string;
