@@ -412,138 +412,138 @@ COPY drizzle.__drizzle_migrations (id, hash, created_at) FROM stdin;
 \.
 
 COPY public.announcements (id, event_id, "position", subject, body, sent_by, sent_at, recipient_count) FROM stdin;
-1ea86282-4352-438e-b6b0-00bb58b38143	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	Rain plan	We are in the gym.	a9c5d3c2-1487-4593-9bd7-8d749aa49439	2024-10-01 16:00:00+00	2
+2bcec24e-2f69-4565-b35d-13b557fa228a	5e6256ef-4db0-4725-8a11-a91a3120238a	1	Rain plan	We are in the gym.	3e77d42b-4cd9-4c49-a59f-3e2335430ce8	2024-10-01 16:00:00+00	2
 \.
 
 COPY public.areas (id, event_id, name, sort, lead_id) FROM stdin;
-e37344bf-faa6-4e65-b3cc-48b1e4c4cc5a	32d133b8-03b8-41f2-9dd7-31068cdf3208	Food	0	f2e8bcbe-2043-4397-9623-40edcb1744f9
-8dd39a81-c8be-441b-923a-b52085a2dde9	f24e0d4b-5142-4b4e-8d31-3c20a420effa	Food	0	\N
+919c2adc-e550-4ad6-b4c9-3c62e14a0ec2	5e6256ef-4db0-4725-8a11-a91a3120238a	Food	0	eb270644-487f-409d-a940-21925aacc505
+00702afc-e032-4800-9d31-c9ec27661e4a	c3b75f93-816c-4724-b2a8-058dbe431995	Food	0	\N
 \.
 
 COPY public.calendar_items (id, org_id, kind, title, date, "time") FROM stdin;
-50feb16d-accf-4ac2-ad40-9ee92da122e4	cb38f9ed-2b14-4dfc-879e-0e7629441727	board_meeting	October meeting	2024-10-08	19:00
-22db00fa-23f4-42e9-b1f5-0c87f1602700	cb38f9ed-2b14-4dfc-879e-0e7629441727	school_date	Picture day	2024-10-15	\N
-be371c18-302a-4ec5-9883-7703f7f22c15	cb38f9ed-2b14-4dfc-879e-0e7629441727	deadline	Permit due	2024-10-18	\N
+3ed2005c-009e-48e4-bd06-f7a206bb3498	543e5ca6-331d-46a7-95ff-11f99f85a1f2	board_meeting	October meeting	2024-10-08	19:00
+c064f12f-9056-4139-93bc-fa1dec853ee4	543e5ca6-331d-46a7-95ff-11f99f85a1f2	school_date	Picture day	2024-10-15	\N
+290ac3f5-2108-4552-8875-1e7bbc0b7c80	543e5ca6-331d-46a7-95ff-11f99f85a1f2	deadline	Permit due	2024-10-18	\N
 \.
 
 COPY public.contacts (id, org_id, kind, name, company, email, phone, notes) FROM stdin;
-f144a9e2-5b50-4c08-afd4-c1e920239cbe	cb38f9ed-2b14-4dfc-879e-0e7629441727	vendor	Sam Ortiz	Bounce Co.			
-6863ed08-365e-405a-b43c-7b0adc3a6c7c	cb38f9ed-2b14-4dfc-879e-0e7629441727	donor	Maeve O'Brien				Prizes 🎈\nAsk in May
+3aad12d6-3569-4dee-9326-9b34a928ab23	543e5ca6-331d-46a7-95ff-11f99f85a1f2	vendor	Sam Ortiz	Bounce Co.			
+d82d80fe-4c9c-42c2-88a5-d9da6fc16314	543e5ca6-331d-46a7-95ff-11f99f85a1f2	donor	Maeve O'Brien				Prizes 🎈\nAsk in May
 \.
 
 COPY public.email_withdrawals (email_id) FROM stdin;
-4bfe9538-3af9-4cdb-b619-34b23d49dbfa
-d6597cac-1ab9-42b3-a71c-257bb92cdca1
+021291dd-b1c7-4028-98cd-411ac97dceba
+49cfdb1b-e660-4dd7-8710-6657750c92de
 \.
 
 COPY public.events (id, org_id, title, starts_at, ends_at, location, description, budget_total_cents, signup_slug, link_replaced_at, signups_open, source_event_id, created_by, contact_id) FROM stdin;
-32d133b8-03b8-41f2-9dd7-31068cdf3208	cb38f9ed-2b14-4dfc-879e-0e7629441727	Fall Carnival	2024-10-26 18:00:00+00	2024-10-26 22:00:00+00	Gym	Games for all ages	50000	fall-carnival-387525f60b2ff81599a6	\N	t	\N	a9c5d3c2-1487-4593-9bd7-8d749aa49439	a9c5d3c2-1487-4593-9bd7-8d749aa49439
-f24e0d4b-5142-4b4e-8d31-3c20a420effa	cb38f9ed-2b14-4dfc-879e-0e7629441727	Winter Carnival	2024-12-07 19:00:00+00	2024-12-07 23:00:00+00	Gym	Games for all ages	50000	winter-carnival-96cee10713342cf6ee04	\N	t	32d133b8-03b8-41f2-9dd7-31068cdf3208	a9c5d3c2-1487-4593-9bd7-8d749aa49439	a9c5d3c2-1487-4593-9bd7-8d749aa49439
+5e6256ef-4db0-4725-8a11-a91a3120238a	543e5ca6-331d-46a7-95ff-11f99f85a1f2	Fall Carnival	2024-10-26 18:00:00+00	2024-10-26 22:00:00+00	Gym	Games for all ages	50000	fall-carnival-d5ae9c20bad267065349	\N	t	\N	3e77d42b-4cd9-4c49-a59f-3e2335430ce8	3e77d42b-4cd9-4c49-a59f-3e2335430ce8
+c3b75f93-816c-4724-b2a8-058dbe431995	543e5ca6-331d-46a7-95ff-11f99f85a1f2	Winter Carnival	2024-12-07 19:00:00+00	2024-12-07 23:00:00+00	Gym	Games for all ages	50000	winter-carnival-2707d8ea6f8c7963075a	\N	t	5e6256ef-4db0-4725-8a11-a91a3120238a	3e77d42b-4cd9-4c49-a59f-3e2335430ce8	3e77d42b-4cd9-4c49-a59f-3e2335430ce8
 \.
 
 COPY public.expenses (id, event_id, "position", shopping_item_id, description, amount_cents, paid_by, receipt_file_id, spent_on) FROM stdin;
-803c8902-4b24-4dce-9fb7-ab3fb8671f07	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	\N	Deposit	10000	a9c5d3c2-1487-4593-9bd7-8d749aa49439	c936e56d-d61f-4d5e-b14b-04cf1447c429	2024-10-01
-dfd60c8b-937b-4e91-9a29-9feb58df2e5c	32d133b8-03b8-41f2-9dd7-31068cdf3208	2	ada58d80-f7d6-4651-9766-1ab22043331c	Ice	2000	a9c5d3c2-1487-4593-9bd7-8d749aa49439	\N	2024-10-01
+838b8156-eb45-4104-9828-3fabb09a5f01	5e6256ef-4db0-4725-8a11-a91a3120238a	1	\N	Deposit	10000	3e77d42b-4cd9-4c49-a59f-3e2335430ce8	44e49111-d1c5-44a9-9ff6-efce6d58b3cd	2024-10-01
+3adb3a6e-2ae9-40b2-a049-bf81cad4d619	5e6256ef-4db0-4725-8a11-a91a3120238a	2	99b9ce78-866d-4d1a-bec9-87a089844b3a	Ice	2000	3e77d42b-4cd9-4c49-a59f-3e2335430ce8	\N	2024-10-01
 \.
 
 COPY public.files (id, event_id, "position", kind, name, mime, size_bytes, storage_key, note_text, added_by) FROM stdin;
-917af8cc-cafe-4fe2-aa65-5989040d7cfe	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	note	Ideas	text/plain	20	\N	More shade next year	a9c5d3c2-1487-4593-9bd7-8d749aa49439
-4fcf8360-5f11-4dcf-8972-ae337d8e4bcc	32d133b8-03b8-41f2-9dd7-31068cdf3208	2	contract	rental.pdf	application/pdf	599	cfd8c129-a613-40b1-bd04-0629c22a2775	\N	a9c5d3c2-1487-4593-9bd7-8d749aa49439
-4be7bd75-8544-47d2-bf1d-e03d0f1c547b	32d133b8-03b8-41f2-9dd7-31068cdf3208	3	flyer	flyer.png	image/png	94	1ec1d839-d482-4bc7-b08e-8ea896247627	\N	a9c5d3c2-1487-4593-9bd7-8d749aa49439
-afa79e05-ca28-4f92-acc8-19557342fc2e	32d133b8-03b8-41f2-9dd7-31068cdf3208	4	photo	booth.jpg	image/jpeg	269	882e57a2-f86f-492b-aa03-286dec7f1148	\N	a9c5d3c2-1487-4593-9bd7-8d749aa49439
-c936e56d-d61f-4d5e-b14b-04cf1447c429	32d133b8-03b8-41f2-9dd7-31068cdf3208	5	receipt	deposit.jpg	image/jpeg	269	71dcc0d8-f2e5-4e4f-992b-601db9d08b5c	\N	a9c5d3c2-1487-4593-9bd7-8d749aa49439
+02e7fb91-ae87-4535-9eb9-ee3e4337f876	5e6256ef-4db0-4725-8a11-a91a3120238a	1	note	Ideas	text/plain	20	\N	More shade next year	3e77d42b-4cd9-4c49-a59f-3e2335430ce8
+b906d316-fc7b-4d78-a2ff-ebdcaa72a5c6	5e6256ef-4db0-4725-8a11-a91a3120238a	2	contract	rental.pdf	application/pdf	599	d1a8e698-8cf8-438b-a902-bb5fa6ef4cf8	\N	3e77d42b-4cd9-4c49-a59f-3e2335430ce8
+1bfd8375-e17c-4386-b828-3a0b069ebd39	5e6256ef-4db0-4725-8a11-a91a3120238a	3	flyer	flyer.png	image/png	94	e9e02b74-a446-474b-bec9-26842c68087e	\N	3e77d42b-4cd9-4c49-a59f-3e2335430ce8
+1ef3797f-9b2d-484e-a896-4f161f09963c	5e6256ef-4db0-4725-8a11-a91a3120238a	4	photo	booth.jpg	image/jpeg	269	43dfd5e2-b60c-4988-aa7e-cee116aeedd1	\N	3e77d42b-4cd9-4c49-a59f-3e2335430ce8
+44e49111-d1c5-44a9-9ff6-efce6d58b3cd	5e6256ef-4db0-4725-8a11-a91a3120238a	5	receipt	deposit.jpg	image/jpeg	269	9b8ac5bd-3c2a-420c-a4f4-6eeec0abdc67	\N	3e77d42b-4cd9-4c49-a59f-3e2335430ce8
 \.
 
 COPY public.members (id, org_id, user_id, email, name, role, status, push_token, notification_settings) FROM stdin;
-0970f4b3-4175-49d2-831d-e68152fe4653	cb38f9ed-2b14-4dfc-879e-0e7629441727	priya@example.org	priya@example.org	Priya Nair	admin	active	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
-a9c5d3c2-1487-4593-9bd7-8d749aa49439	cb38f9ed-2b14-4dfc-879e-0e7629441727	jordan@example.org	jordan@example.org	Jordan Miles	editor	active	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
-ab9d4e5b-81af-40b1-a588-04115542fd34	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	dana@example.org	Dana Cho	editor	invited	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
-25a84c5d-5cd6-43b8-9c6b-667ef3d55cb1	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	lee@example.org	Lee Park	viewer	removed	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
-f2e8bcbe-2043-4397-9623-40edcb1744f9	cb38f9ed-2b14-4dfc-879e-0e7629441727	alex@example.org	alex@example.org	Alex Rivera	viewer	active	\N	{"due": true, "email": false, "assigned": true, "eventChanged": true}
+262c689c-e685-4595-adc0-371782af8afc	543e5ca6-331d-46a7-95ff-11f99f85a1f2	priya@example.org	priya@example.org	Priya Nair	admin	active	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
+3e77d42b-4cd9-4c49-a59f-3e2335430ce8	543e5ca6-331d-46a7-95ff-11f99f85a1f2	jordan@example.org	jordan@example.org	Jordan Miles	editor	active	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
+2dc8eaef-3f05-4ed5-a220-7279fba3578e	543e5ca6-331d-46a7-95ff-11f99f85a1f2	\N	dana@example.org	Dana Cho	editor	invited	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
+c16a448e-5e36-47df-aa39-9289090b3ac3	543e5ca6-331d-46a7-95ff-11f99f85a1f2	\N	lee@example.org	Lee Park	viewer	removed	\N	{"due": true, "email": true, "assigned": true, "eventChanged": true}
+eb270644-487f-409d-a940-21925aacc505	543e5ca6-331d-46a7-95ff-11f99f85a1f2	alex@example.org	alex@example.org	Alex Rivera	viewer	active	\N	{"due": true, "email": false, "assigned": true, "eventChanged": true}
 \.
 
 COPY public.notifications (id, member_id, event_id, "position", type, subject, ref_id, title, body, created_at, read, delivered_at, email_at) FROM stdin;
-8eaee6ad-46fd-495b-82fb-a686c4fe8145	f2e8bcbe-2043-4397-9623-40edcb1744f9	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	assigned	task	67cc6c27-fcff-4dce-bff3-ae43a4feca7f	You were assigned: Buy plates	Fall Carnival · Due Fri, Oct 25	2024-10-01 16:00:00+00	f	\N	\N
-2030b0f6-01e3-48ff-bc40-c51beb454532	f2e8bcbe-2043-4397-9623-40edcb1744f9	32d133b8-03b8-41f2-9dd7-31068cdf3208	2	assigned	shopping_item	9c7d9443-3599-4696-9a79-df11d0a3e62a	You were assigned: Plates	Fall Carnival · To buy at Costco	2024-10-01 16:00:00+00	f	\N	\N
-bf2dfc07-a87f-48bc-9cfe-8925890d9c78	f2e8bcbe-2043-4397-9623-40edcb1744f9	32d133b8-03b8-41f2-9dd7-31068cdf3208	3	event_changed	event	32d133b8-03b8-41f2-9dd7-31068cdf3208	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	\N	\N
-d3667825-9cd7-489b-9468-befd54a7048e	f2e8bcbe-2043-4397-9623-40edcb1744f9	32d133b8-03b8-41f2-9dd7-31068cdf3208	6	due	task	67cc6c27-fcff-4dce-bff3-ae43a4feca7f	Due today: Buy plates	Fall Carnival	2024-10-25 13:00:00+00	f	\N	\N
-c2f7adc7-0cf1-44fc-98c5-7992a89704f2	ab9d4e5b-81af-40b1-a588-04115542fd34	32d133b8-03b8-41f2-9dd7-31068cdf3208	4	event_changed	event	32d133b8-03b8-41f2-9dd7-31068cdf3208	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	2024-10-25 13:00:00+00	\N
-a46b3601-7769-40f1-92cd-e98db0604efb	0970f4b3-4175-49d2-831d-e68152fe4653	32d133b8-03b8-41f2-9dd7-31068cdf3208	5	event_changed	event	32d133b8-03b8-41f2-9dd7-31068cdf3208	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	2024-10-25 13:00:00+00	\N
+8edd997d-463c-49be-ae45-13792c118ef4	eb270644-487f-409d-a940-21925aacc505	5e6256ef-4db0-4725-8a11-a91a3120238a	1	assigned	task	238eb78a-b6e8-41cd-a6cf-1c56a337f512	You were assigned: Buy plates	Fall Carnival · Due Fri, Oct 25	2024-10-01 16:00:00+00	f	\N	\N
+a7af90f9-f88d-4cd0-afe8-287a3acdf602	eb270644-487f-409d-a940-21925aacc505	5e6256ef-4db0-4725-8a11-a91a3120238a	2	assigned	shopping_item	ba796d02-99d7-42ca-9451-72f7f762ce40	You were assigned: Plates	Fall Carnival · To buy at Costco	2024-10-01 16:00:00+00	f	\N	\N
+6b518f40-9dce-4d75-acae-153a072feeb6	eb270644-487f-409d-a940-21925aacc505	5e6256ef-4db0-4725-8a11-a91a3120238a	3	event_changed	event	5e6256ef-4db0-4725-8a11-a91a3120238a	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	\N	\N
+c45a8414-72ef-47c0-a048-62e1c007c1fa	eb270644-487f-409d-a940-21925aacc505	5e6256ef-4db0-4725-8a11-a91a3120238a	6	due	task	238eb78a-b6e8-41cd-a6cf-1c56a337f512	Due today: Buy plates	Fall Carnival	2024-10-25 13:00:00+00	f	\N	\N
+893df2e6-3887-4496-9c9b-8263af517ffe	2dc8eaef-3f05-4ed5-a220-7279fba3578e	5e6256ef-4db0-4725-8a11-a91a3120238a	4	event_changed	event	5e6256ef-4db0-4725-8a11-a91a3120238a	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	2024-10-25 13:00:00+00	\N
+bfa97ddb-1c70-44ea-8eaa-652f9904d2db	262c689c-e685-4595-adc0-371782af8afc	5e6256ef-4db0-4725-8a11-a91a3120238a	5	event_changed	event	5e6256ef-4db0-4725-8a11-a91a3120238a	Fall Carnival has changed	Now Sat, Oct 26 · 2–6 PM · Gym	2024-10-01 16:00:00+00	f	2024-10-25 13:00:00+00	\N
 \.
 
 COPY public.organizations (id, name, timezone, currency, created_at) FROM stdin;
-cb38f9ed-2b14-4dfc-879e-0e7629441727	Maple Grove PTO	America/New_York	USD	2024-10-01 16:00:00+00
+543e5ca6-331d-46a7-95ff-11f99f85a1f2	Maple Grove PTO	America/New_York	USD	2024-10-01 16:00:00+00
 \.
 
 COPY public.outbox (id, "position", kind, org_id, topic, priority, recipient, content, status, attempts, queued_at, next_attempt_at, expires_at, settled_at) FROM stdin;
-a400a237-ee9d-4728-a3d3-c6c5648e2611	1	invitation	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-ce476c47-dd19-4460-9127-c1dd888aa0ce	2	invitation	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-657e1ac3-d059-4b52-8b5e-782ace2a9a7d	4	invitation	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-6f8c8dcf-4e9e-496e-b03f-dfa23d877188	3	invitation	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-4c2407b5-32c1-4319-a7d8-916b5de30b63	5	confirmation	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	0	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-9b6d789b-74da-46c1-a4aa-e216b6046eb9	6	confirmation	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	0	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-82870add-0953-4cb8-8f20-e32a154e78bb	11	announcement	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	2	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-4bfe9538-3af9-4cdb-b619-34b23d49dbfa	17	sign_in_code	\N	\N	0	\N	\N	withdrawn	2	2024-10-25 13:00:00+00	2024-10-25 13:00:01+00	2024-10-25 13:10:00+00	2024-10-25 13:30:00+00
-098e7188-1102-4242-babb-3ff7eddaa877	18	sign_in_code	\N	\N	0	\N	\N	expired	2	2024-10-25 13:00:00+00	2024-10-25 13:00:01+00	2024-10-25 13:10:00+00	2024-10-25 13:30:00+00
-064f9285-d6fd-41e5-8794-fa88fbebe9e0	21	sign_in_code	\N	\N	0	noor@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to start Elm PTA","heading":"Here is your code","blocks":[{"type":"code","text":"995376"},{"type":"paragraph","text":"Enter it in Bunting to start Elm PTA. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
-6abc5b81-dcf1-4605-a058-fc87964e1845	7	cancellation	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-5d86bb53-fe30-49c2-9159-7b2d43dbfa31	8	confirmation	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	0	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-35b6e840-8e40-4452-833c-26f4f50e15fe	9	change	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-900ea572-f3c8-48a5-bec8-2df66e50d46b	10	change	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-ce078341-0c76-4ed5-a387-5ca2df33bca5	13	reminder	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	\N	\N	refused	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-26 18:00:00+00	2024-10-25 13:00:00+00
-c3ab7d85-e8e8-4af8-baa6-1bf9b30a73ad	12	announcement	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	2	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
-a596f6c5-c1cf-427e-bf53-c94ec3bc0017	15	notifications	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-28 13:00:00+00	2024-10-25 13:00:00+00
-9c4f024a-7368-4645-9fe0-7d34d3fe491b	16	notifications	cb38f9ed-2b14-4dfc-879e-0e7629441727	\N	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-28 13:00:00+00	2024-10-25 13:00:00+00
-d6597cac-1ab9-42b3-a71c-257bb92cdca1	19	sign_in_code	\N	\N	0	dana@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to sign in","heading":"Here is your code","blocks":[{"type":"code","text":"406058"},{"type":"paragraph","text":"Enter it in Bunting to sign in. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
-6a58e49c-ab13-422f-9cd2-86b2f09dd0f1	20	sign_in_code	\N	\N	0	dana@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to sign in","heading":"Here is your code","blocks":[{"type":"code","text":"964955"},{"type":"paragraph","text":"Enter it in Bunting to sign in. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
-e2b019c1-25e8-457e-8642-e9c6eaee8040	14	reminder	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-26 18:00:00+00	2024-10-25 13:00:00+00
-7af23860-37a0-49fa-ba6a-ae18a69a93b9	22	confirmation	cb38f9ed-2b14-4dfc-879e-0e7629441727	32d133b8-03b8-41f2-9dd7-31068cdf3208	0	pat@example.org	{"heading":"You're signed up, Pat Lee","blocks":[{"type":"paragraph","text":"Thank you for helping with Fall Carnival!"},{"type":"card","title":"Ring toss","lines":["Saturday, October 26, 2024","2:00–6:00 PM EDT","Gym","For Pat Lee"],"links":[{"label":"Change","url":"https://bunting.example.org/change/05XkTt38L0zJIIUONtP-qofh_DqaR-y9"},{"label":"Cancel","url":"https://bunting.example.org/cancel/05XkTt38L0zJIIUONtP-qofh_DqaR-y9"}]}],"calendar":{"method":"REQUEST","entries":[{"uid":"0e09c882-84fd-4665-b43a-28827073c683@bunting","sequence":0,"stampedAt":"2024-10-25T13:30:00.000Z","startsAt":"2024-10-26T18:00:00.000Z","endsAt":"2024-10-26T22:00:00.000Z","summary":"Ring toss – Fall Carnival","location":"Gym","description":"","organizer":{"name":"Maple Grove PTO","email":"jordan@example.org"},"attendee":{"name":"Pat Lee","email":"pat@example.org"}}]},"senderName":"Maple Grove PTO","recipientName":"Pat Lee","replyTo":{"name":"Jordan Miles","address":"jordan@example.org"},"language":"en","subject":"You're signed up: Fall Carnival, Sat, Oct 26","footer":"You get this because you signed up to help Maple Grove PTO. Questions? Reply to reach Jordan Miles."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-28 13:30:00+00	\N
+e3f1b951-48ef-4766-9607-8e721a4ba50a	1	invitation	543e5ca6-331d-46a7-95ff-11f99f85a1f2	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+bfeb1e89-90ad-4307-ba37-2eae7f434d8d	2	invitation	543e5ca6-331d-46a7-95ff-11f99f85a1f2	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+e382077a-db03-4f39-a804-660a02a8acd7	3	invitation	543e5ca6-331d-46a7-95ff-11f99f85a1f2	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+d9747b60-7b44-40d2-a695-d1085862187c	4	invitation	543e5ca6-331d-46a7-95ff-11f99f85a1f2	\N	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+c56736eb-ced1-4fa6-9da2-729fe4cc561a	5	confirmation	543e5ca6-331d-46a7-95ff-11f99f85a1f2	5e6256ef-4db0-4725-8a11-a91a3120238a	0	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+d1b7637e-b965-4f37-aa0b-04e5d2bef0f0	6	confirmation	543e5ca6-331d-46a7-95ff-11f99f85a1f2	5e6256ef-4db0-4725-8a11-a91a3120238a	0	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+021291dd-b1c7-4028-98cd-411ac97dceba	17	sign_in_code	\N	\N	0	\N	\N	withdrawn	2	2024-10-25 13:00:00+00	2024-10-25 13:00:01+00	2024-10-25 13:10:00+00	2024-10-25 13:30:00+00
+7c99dce5-af4f-46ee-bd93-5b8fef6d9394	18	sign_in_code	\N	\N	0	\N	\N	expired	2	2024-10-25 13:00:00+00	2024-10-25 13:00:01+00	2024-10-25 13:10:00+00	2024-10-25 13:30:00+00
+49cfdb1b-e660-4dd7-8710-6657750c92de	19	sign_in_code	\N	\N	0	dana@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to sign in","heading":"Here is your code","blocks":[{"type":"code","text":"622746"},{"type":"paragraph","text":"Enter it in Bunting to sign in. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
+aca399d2-620d-4f0d-9b5c-d7328137f2bc	20	sign_in_code	\N	\N	0	dana@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to sign in","heading":"Here is your code","blocks":[{"type":"code","text":"210809"},{"type":"paragraph","text":"Enter it in Bunting to sign in. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
+dc8af45b-f0e2-4e93-b953-22f7bd70a41e	21	sign_in_code	\N	\N	0	noor@example.org	{"senderName":"Bunting","language":"en","subject":"Your Bunting code to start Elm PTA","heading":"Here is your code","blocks":[{"type":"code","text":"817339"},{"type":"paragraph","text":"Enter it in Bunting to start Elm PTA. It works once, within 10 minutes."}],"footer":"If you didn't ask for this code, ignore this email. Nothing happens without it."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-25 13:40:00+00	\N
+4fd9c696-a157-4b84-99ad-722416a852a0	7	cancellation	543e5ca6-331d-46a7-95ff-11f99f85a1f2	5e6256ef-4db0-4725-8a11-a91a3120238a	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+d4347778-a44c-4f49-bc0a-213e34169027	11	announcement	543e5ca6-331d-46a7-95ff-11f99f85a1f2	5e6256ef-4db0-4725-8a11-a91a3120238a	2	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+c552e44e-86a8-480b-8aca-ea7599bb755f	12	announcement	543e5ca6-331d-46a7-95ff-11f99f85a1f2	5e6256ef-4db0-4725-8a11-a91a3120238a	2	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+1011d508-ebad-4aa6-8bec-4aa0d25ff876	13	reminder	543e5ca6-331d-46a7-95ff-11f99f85a1f2	5e6256ef-4db0-4725-8a11-a91a3120238a	1	\N	\N	refused	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-26 18:00:00+00	2024-10-25 13:00:00+00
+f87a445c-4d76-4c80-9db0-f71395436227	14	reminder	543e5ca6-331d-46a7-95ff-11f99f85a1f2	5e6256ef-4db0-4725-8a11-a91a3120238a	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-26 18:00:00+00	2024-10-25 13:00:00+00
+7f61a8a7-df97-40eb-8aa7-49af79a39040	8	confirmation	543e5ca6-331d-46a7-95ff-11f99f85a1f2	5e6256ef-4db0-4725-8a11-a91a3120238a	0	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+be49fe6d-27ca-49ed-b849-2d6689e6060d	9	change	543e5ca6-331d-46a7-95ff-11f99f85a1f2	5e6256ef-4db0-4725-8a11-a91a3120238a	1	\N	\N	refused	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+9033e92c-a099-46d1-8a58-7f6cc7c8266a	10	change	543e5ca6-331d-46a7-95ff-11f99f85a1f2	5e6256ef-4db0-4725-8a11-a91a3120238a	1	\N	\N	sent	1	2024-10-01 16:00:00+00	2024-10-01 16:00:00+00	2024-10-04 16:00:00+00	2024-10-01 16:00:00+00
+9d6e954c-88ec-4850-a37e-a37280f4f710	15	notifications	543e5ca6-331d-46a7-95ff-11f99f85a1f2	\N	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-28 13:00:00+00	2024-10-25 13:00:00+00
+58f23aa3-cdb1-4430-b041-c2e3b9e73111	16	notifications	543e5ca6-331d-46a7-95ff-11f99f85a1f2	\N	1	\N	\N	sent	1	2024-10-25 13:00:00+00	2024-10-25 13:00:00+00	2024-10-28 13:00:00+00	2024-10-25 13:00:00+00
+662d01c6-6571-4e81-b43a-c3199eda4573	22	confirmation	543e5ca6-331d-46a7-95ff-11f99f85a1f2	5e6256ef-4db0-4725-8a11-a91a3120238a	0	pat@example.org	{"heading":"You're signed up, Pat Lee","blocks":[{"type":"paragraph","text":"Thank you for helping with Fall Carnival!"},{"type":"card","title":"Ring toss","lines":["Saturday, October 26, 2024","2:00–6:00 PM EDT","Gym","For Pat Lee"],"links":[{"label":"Change","url":"https://bunting.example.org/change/Cn0K6u-gDJCfbLaH_Bg8-TvnCHzLlIp2"},{"label":"Cancel","url":"https://bunting.example.org/cancel/Cn0K6u-gDJCfbLaH_Bg8-TvnCHzLlIp2"}]}],"calendar":{"method":"REQUEST","entries":[{"uid":"a99326be-2900-4deb-8cf7-ac7e182ae505@bunting","sequence":0,"stampedAt":"2024-10-25T13:30:00.000Z","startsAt":"2024-10-26T18:00:00.000Z","endsAt":"2024-10-26T22:00:00.000Z","summary":"Ring toss – Fall Carnival","location":"Gym","description":"","organizer":{"name":"Maple Grove PTO","email":"jordan@example.org"},"attendee":{"name":"Pat Lee","email":"pat@example.org"}}]},"senderName":"Maple Grove PTO","recipientName":"Pat Lee","replyTo":{"name":"Jordan Miles","address":"jordan@example.org"},"language":"en","subject":"You're signed up: Fall Carnival, Sat, Oct 26","footer":"You get this because you signed up to help Maple Grove PTO. Questions? Reply to reach Jordan Miles."}	waiting	1	2024-10-25 13:30:00+00	2024-10-25 13:30:01+00	2024-10-28 13:30:00+00	\N
 \.
 
 COPY public.quota_uses (id, key, used_at) FROM stdin;
-334c4cfe-13f8-4db7-9219-80b3592758e9	codes:dana@example.org	2024-10-25 13:00:00+00
-638e5ed3-3e33-4200-893b-426b469445fa	codes:dana@example.org	2024-10-25 13:00:00+00
-b5ea6289-3927-4fe4-b5f5-901536d32ed7	codes:dana@example.org	2024-10-25 13:30:00+00
-dd6780a7-142d-49cc-803e-9487ac6b5710	codes:dana@example.org	2024-10-25 13:30:00+00
-98536506-75f5-4a1f-ab36-7d2b10271ea7	codes:noor@example.org	2024-10-25 13:30:00+00
-c898cf0f-7f13-424c-95e4-e3dd5fa19eb1	signups:pat@example.org	2024-10-25 13:30:00+00
+4397d059-87e2-4323-a691-5bfe34c370d7	codes:dana@example.org	2024-10-25 13:00:00+00
+ba83307b-e039-47c2-a17a-c9e6c00a7108	codes:dana@example.org	2024-10-25 13:00:00+00
+2ce26ad0-87f4-4958-a25d-3b167ee20865	codes:dana@example.org	2024-10-25 13:30:00+00
+e162e08c-f522-4da9-94db-9eb0d1a7ca44	codes:dana@example.org	2024-10-25 13:30:00+00
+9ac2d3e6-1c2f-4078-a7a9-56e761896fef	codes:noor@example.org	2024-10-25 13:30:00+00
+f992fe1e-1ae8-475d-9b33-d3ca5ac520b3	signups:pat@example.org	2024-10-25 13:30:00+00
 \.
 
 COPY public.shopping_items (id, event_id, "position", store, name, quantity, est_cost_cents, buyer_id, bought, actual_cost_cents) FROM stdin;
-9c7d9443-3599-4696-9a79-df11d0a3e62a	32d133b8-03b8-41f2-9dd7-31068cdf3208	1	Costco	Plates		8000	f2e8bcbe-2043-4397-9623-40edcb1744f9	f	\N
-ada58d80-f7d6-4651-9766-1ab22043331c	32d133b8-03b8-41f2-9dd7-31068cdf3208	2		Ice		1500	\N	t	2000
-c79d9e9b-fae7-4788-ae9e-52987a6c147a	f24e0d4b-5142-4b4e-8d31-3c20a420effa	3	Costco	Plates		8000	\N	f	\N
-07393b37-7eec-49c4-8933-443af167a2f7	f24e0d4b-5142-4b4e-8d31-3c20a420effa	4		Ice		1500	\N	f	\N
+ba796d02-99d7-42ca-9451-72f7f762ce40	5e6256ef-4db0-4725-8a11-a91a3120238a	1	Costco	Plates		8000	eb270644-487f-409d-a940-21925aacc505	f	\N
+99b9ce78-866d-4d1a-bec9-87a089844b3a	5e6256ef-4db0-4725-8a11-a91a3120238a	2		Ice		1500	\N	t	2000
+4786fc2f-8b92-41ad-86d0-a0d02c7faf22	c3b75f93-816c-4724-b2a8-058dbe431995	3	Costco	Plates		8000	\N	f	\N
+524f8b5d-54ad-41aa-9f79-328c97f334c6	c3b75f93-816c-4724-b2a8-058dbe431995	4		Ice		1500	\N	f	\N
 \.
 
 COPY public.sign_in_codes (id, email, hash, wrong_tries, expires_at, pending_group) FROM stdin;
-6a58e49c-ab13-422f-9cd2-86b2f09dd0f1	dana@example.org	dcfde5ffbd594c195c91dde74664417e6959bc022616cc224d5d15541ac4ca4c	0	2024-10-25 13:40:00+00	\N
-064f9285-d6fd-41e5-8794-fa88fbebe9e0	noor@example.org	57c2dc7e51ff2d64c8dc7b53714f2bfbda3564d3efd7617e01eff04e97c63d11	0	2024-10-25 13:40:00+00	{"name":"Elm PTA","timezone":"America/Chicago","currency":"USD","adminName":"Noor Aziz"}
+aca399d2-620d-4f0d-9b5c-d7328137f2bc	dana@example.org	2e61d5c71dbd65d6df3a65a816475f485bf1dccbbaebb7071341a880f6f44ef3	0	2024-10-25 13:40:00+00	\N
+dc8af45b-f0e2-4e93-b953-22f7bd70a41e	noor@example.org	a711110fa9afbafdfe40710718cf67e8ee559a73f67ca838532bb79da5855791	0	2024-10-25 13:40:00+00	{"name":"Elm PTA","timezone":"America/Chicago","currency":"USD","adminName":"Noor Aziz"}
 \.
 
 COPY public.signups (id, spot_id, submission_id, "position", name, email, phone, comment, places, language, cancel_token, status, calendar_sequence, browser_key_hash, confirmation_email_id, reminder_email_id, reminder_sent_at, created_at) FROM stdin;
-f53604b9-5e91-4b29-b2d5-f6ff5a7972bf	88451356-324f-427c-b764-ab3618e6ae9d	4cdd1388-827c-4001-917c-7ee489606dc2	2	Kim Tran	kim@example.org	\N	\N	1	en	6CHHr3eUpEq2qwEsEAwR7UyAzKnTEXH8	cancelled	0	5ac5a0f1749c6618a02112a276433cf3fee1b201d6c2d2ec7266bad6c964780d	9b6d789b-74da-46c1-a4aa-e216b6046eb9	\N	\N	2024-10-01 16:00:00+00
-17a97db0-e994-4be1-b020-2247d17232a6	88451356-324f-427c-b764-ab3618e6ae9d	8c0505ce-ac01-4ca0-b6b1-4456ba1f0571	1	Robin Shah	typo@example.org	\N	\N	1	en	p20-lhNmjf3UKL9VALZaXa5d7CLukdUU	confirmed	1	fc211241f6517c96ba82fd34a4ecf8459255bbebe3b9082d288edb08282512a5	4c2407b5-32c1-4319-a7d8-916b5de30b63	ce078341-0c76-4ed5-a387-5ca2df33bca5	2024-10-25 13:00:00+00	2024-10-01 16:00:00+00
-3475dea6-997a-4cd1-823c-138b83dde138	88451356-324f-427c-b764-ab3618e6ae9d	152be00d-bbab-4d04-a7a9-17d4a1c335b0	3	José Núñez	jose@example.org	555-0100	With my son	2	es	Js0asNrr69J8H3DcM6ecwU9ZLrZEtPAx	confirmed	1	fc8373c3a2b3d0e903a2643ee59a751d6a84f3e375d058ebf72826fcd2cc5567	5d86bb53-fe30-49c2-9159-7b2d43dbfa31	e2b019c1-25e8-457e-8642-e9c6eaee8040	2024-10-25 13:00:00+00	2024-10-01 16:00:00+00
-0e09c882-84fd-4665-b43a-28827073c683	88451356-324f-427c-b764-ab3618e6ae9d	8c39b7f7-3766-4afe-b0ee-6f644e1357d5	4	Pat Lee	pat@example.org	\N	\N	1	en	05XkTt38L0zJIIUONtP-qofh_DqaR-y9	confirmed	0	7f0db902032bef1a3d5eea1ec6e61d64b6928cf10330073db4700ea349da655e	7af23860-37a0-49fa-ba6a-ae18a69a93b9	\N	\N	2024-10-25 13:30:00+00
+55acc4de-1663-464a-9688-b3adfaf03a21	334a33d1-b470-4e27-95df-3b04982ccc6d	45024a8d-f1b6-46db-8cfd-92c3b0c0ea5d	2	Kim Tran	kim@example.org	\N	\N	1	en	T8vg4YNaEaUZpnElnF83vZGVgCuSGzg_	cancelled	0	cb5c7084dc266a3400eae8a51bcc7fec2d7ad50e82e5e6d144e5da8eb9a3f5a7	d1b7637e-b965-4f37-aa0b-04e5d2bef0f0	\N	\N	2024-10-01 16:00:00+00
+f01a8a7d-179e-4733-a684-2d10b602294b	334a33d1-b470-4e27-95df-3b04982ccc6d	4bc56c60-31c1-4d9b-882f-c60d05ba4817	1	Robin Shah	typo@example.org	\N	\N	1	en	OAr18fzSAlryFVcaW7OfiKN8SbkFaSYi	confirmed	1	73b2719d686030ab92cd3d64c49108fc788aaedb9659e7c54f8d5e6fff6a4662	c56736eb-ced1-4fa6-9da2-729fe4cc561a	1011d508-ebad-4aa6-8bec-4aa0d25ff876	2024-10-25 13:00:00+00	2024-10-01 16:00:00+00
+971daa4f-665b-4221-85e8-8717b06f047a	334a33d1-b470-4e27-95df-3b04982ccc6d	de2f1e3c-3d75-4a17-9472-40629c02bbef	3	José Núñez	jose@example.org	555-0100	With my son	2	es	zZP0IcJFV786dDmtDGp2DmnjOJkT17yI	confirmed	1	0ac6a479e39bfef3b861f66ee2eda1e4cfbc3be276391ebb81ff5be7e3cf1d18	7f61a8a7-df97-40eb-8aa7-49af79a39040	f87a445c-4d76-4c80-9db0-f71395436227	2024-10-25 13:00:00+00	2024-10-01 16:00:00+00
+a99326be-2900-4deb-8cf7-ac7e182ae505	334a33d1-b470-4e27-95df-3b04982ccc6d	9973bfcc-a36f-4124-842d-4d6a247dae8f	4	Pat Lee	pat@example.org	\N	\N	1	en	Cn0K6u-gDJCfbLaH_Bg8-TvnCHzLlIp2	confirmed	0	c1f22bdc71a5ce8200d4e59d3a568501551c02ab24134e5ad171f9a0e5e10e05	662d01c6-6571-4e81-b43a-c3199eda4573	\N	\N	2024-10-25 13:30:00+00
 \.
 
 COPY public.spots (id, event_id, area_id, "position", title, instructions, starts_at, ends_at, needed) FROM stdin;
-88451356-324f-427c-b764-ab3618e6ae9d	32d133b8-03b8-41f2-9dd7-31068cdf3208	\N	1	Ring toss		2024-10-26 18:00:00+00	2024-10-26 22:00:00+00	5
-4da7436f-e879-4cea-bf6f-59104a5f9a16	f24e0d4b-5142-4b4e-8d31-3c20a420effa	\N	2	Ring toss		2024-12-07 19:00:00+00	2024-12-07 23:00:00+00	5
+334a33d1-b470-4e27-95df-3b04982ccc6d	5e6256ef-4db0-4725-8a11-a91a3120238a	\N	1	Ring toss		2024-10-26 18:00:00+00	2024-10-26 22:00:00+00	5
+bf22a896-7168-465b-9f21-9e5ae868e14c	c3b75f93-816c-4724-b2a8-058dbe431995	\N	2	Ring toss		2024-12-07 19:00:00+00	2024-12-07 23:00:00+00	5
 \.
 
 COPY public.tasks (id, event_id, area_id, "position", title, notes, assignee_id, due_date, status, done_at, done_by, due_notice_on, due_notice_to) FROM stdin;
-83d02b7c-d201-4b69-8970-87e9297bcfe5	32d133b8-03b8-41f2-9dd7-31068cdf3208	\N	2	Book the gym	Ask the office	\N	\N	done	2024-10-01 16:00:00+00	a9c5d3c2-1487-4593-9bd7-8d749aa49439	\N	\N
-fa635fe0-0608-4362-9307-7cf7a79dc7f7	f24e0d4b-5142-4b4e-8d31-3c20a420effa	8dd39a81-c8be-441b-923a-b52085a2dde9	3	Buy plates		\N	2024-12-06	todo	\N	\N	\N	\N
-9dca5009-39aa-4123-bb0d-10fc1d47550c	f24e0d4b-5142-4b4e-8d31-3c20a420effa	\N	4	Book the gym	Ask the office	\N	\N	todo	\N	\N	\N	\N
-67cc6c27-fcff-4dce-bff3-ae43a4feca7f	32d133b8-03b8-41f2-9dd7-31068cdf3208	e37344bf-faa6-4e65-b3cc-48b1e4c4cc5a	1	Buy plates		f2e8bcbe-2043-4397-9623-40edcb1744f9	2024-10-25	todo	\N	\N	2024-10-25	f2e8bcbe-2043-4397-9623-40edcb1744f9
+45ce610f-d96f-4e54-a6d6-2640adcbf515	5e6256ef-4db0-4725-8a11-a91a3120238a	\N	2	Book the gym	Ask the office	\N	\N	done	2024-10-01 16:00:00+00	3e77d42b-4cd9-4c49-a59f-3e2335430ce8	\N	\N
+61a5971f-846f-42e1-9b0d-91384f1bbc51	c3b75f93-816c-4724-b2a8-058dbe431995	00702afc-e032-4800-9d31-c9ec27661e4a	3	Buy plates		\N	2024-12-06	todo	\N	\N	\N	\N
+dce77d19-213b-4611-a72e-8160781cc280	c3b75f93-816c-4724-b2a8-058dbe431995	\N	4	Book the gym	Ask the office	\N	\N	todo	\N	\N	\N	\N
+238eb78a-b6e8-41cd-a6cf-1c56a337f512	5e6256ef-4db0-4725-8a11-a91a3120238a	919c2adc-e550-4ad6-b4c9-3c62e14a0ec2	1	Buy plates		eb270644-487f-409d-a940-21925aacc505	2024-10-25	todo	\N	\N	2024-10-25	eb270644-487f-409d-a940-21925aacc505
 \.
 
 COPY public.tokens (hash, email, last_used_at) FROM stdin;
-3ac98b6c162f05e0f663ebb5f89fbb892aa91416db5bb6d6e5175e1a35a5a937	priya@example.org	2024-10-01 16:00:00+00
-4df560b914fe1b211c1418bc3192aa3f9fa7a800c5681edac81835acb78781e2	alex@example.org	2024-10-01 16:00:00+00
-81f7b2329b6f1e7f541dff6b8e80ff06710059196f011413551b4daa1139e3bb	jordan@example.org	2024-10-25 13:30:00+00
+ae7979838393b8da942dc611c47cf063c61eda22c01e46dc4ea82d594d6a95c2	priya@example.org	2024-10-01 16:00:00+00
+706a794c062284050818afc8a63e3dc217a1e98df3f559948cb6b310b8a491e7	alex@example.org	2024-10-01 16:00:00+00
+d655a80d8accd23efac64e24c8f35a7e52965bef143fcb6e2b35ea294a990ab6	jordan@example.org	2024-10-25 13:30:00+00
 \.
 
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 1, true);
