@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy } from '@bunting/core';
 import { addHours } from 'date-fns/addHours';
-import { and, between, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { isAmong } from '../../db/is-among';
+import { and, between, eq, isNull, sql } from 'drizzle-orm';
+import { idsOf, isAmong } from '../../db/is-among';
 import { events, organizations, signups, spots } from '../../db/schema';
 import { lockEvent } from '../../events/lock-event';
 import { queueEmails } from '../../mail/outbox';
@@ -28,10 +28,6 @@ function inBatches(eventId: string, dueSpots: Pick<Batch, 'addresses'>[]): Batch
   return batches;
 }
 
-function startsSoonAfter(now: Date): SQL {
-  return between(spots.startsAt, now, addHours(now, LONGEST_NOTICE_HOURS));
-}
-
 async function volunteersToRemind({ tx, now }: Work): Promise<Batch[]> {
   const unreminded = await tx
     .select({
@@ -44,7 +40,7 @@ async function volunteersToRemind({ tx, now }: Work): Promise<Batch[]> {
     .innerJoin(signups, and(eq(signups.spotId, spots.id), isConfirmed, isNull(signups.reminderSentAt)))
     .innerJoin(events, eq(events.id, spots.eventId))
     .innerJoin(organizations, eq(organizations.id, events.orgId))
-    .where(startsSoonAfter(now))
+    .where(between(spots.startsAt, now, addHours(now, LONGEST_NOTICE_HOURS)))
     .groupBy(spots.id, organizations.timezone);
   const due = unreminded.filter((oldest) => isReminderDue(oldest, oldest.zone, now));
   const byEvent = groupBy(due, ({ spot }) => spot.eventId);
@@ -58,11 +54,9 @@ async function remindVolunteers(work: Work, { eventId, addresses }: Batch): Prom
   const zone = event.org.timezone;
   const isDue = (shift: Shift): boolean => shift.reminderSentAt === null && isReminderDue(shift, zone, now);
 
-  const upcoming = await confirmedShifts(
-    tx,
-    eventId,
-    and(startsSoonAfter(now), isAmong(signups.email, addresses)),
-  );
+  // Asked for by time as well, PostgreSQL would walk all of the event's spots for each batch.
+  const theirs = await confirmedShifts(tx, eventId, isAmong(signups.email, addresses));
+  const upcoming = theirs.filter(({ spot }) => spot.startsAt > now);
   const reminders = [
     ...groupBy(upcoming, ({ email, spot }) => `${dayIn(spot.startsAt, zone)} ${email}`).values(),
   ]
@@ -79,7 +73,7 @@ async function remindVolunteers(work: Work, { eventId, addresses }: Batch): Prom
   await tx.execute(sql`
     update signups set reminder_email_id = named."emailId", reminder_sent_at = named."sentAt"
     from json_to_recordset(${JSON.stringify(named)}) as named (id uuid, "emailId" uuid, "sentAt" timestamptz)
-    where signups.id = named.id`);
+    where signups.id = named.id and ${isAmong(signups.id, idsOf(named))}`);
 }
 
 export const queueDueReminders: Sweep = (transact) =>
