@@ -1,15 +1,16 @@
 // The one way into a spot: for the public form, a swap, and an organizer's add or move.
 // Locks are always taken in this order: the event, the volunteer's address, then spots by id.
 import { placesLeft } from '@bunting/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { Queries } from '../../db/database';
 import { isAmong } from '../../db/is-among';
 import { prepared } from '../../db/prepared';
-import { spots, type SpotRow } from '../../db/schema';
+import { signups, spots, type SpotRow } from '../../db/schema';
 import { takeTurn } from '../../db/take-turn';
 import type { HostedEvent } from '../../events/lock-event';
 import { invalidField } from '../../http/refusal';
 import type { Work } from '../../parts';
+import { isConfirmed } from '../shifts';
 import { catalogs } from '../words/catalogs';
 import { requireWithinAddressLimit, SignupRefusal } from './refusals';
 
@@ -49,16 +50,26 @@ async function lockSpots(tx: Queries, eventId: string, spotIds: string[]): Promi
 type Count = { spotId: string; confirmed: number; ofAddress: number };
 
 // A statement of its own: one that both locked and counted would count from before its wait for the lock.
-async function countPlaces(tx: Queries, eventId: string, claim: Claim): Promise<Count[]> {
-  const { rows } = await tx.execute<Count>(sql`
-    select spot_id as "spotId", sum(places)::int as confirmed,
-      coalesce(sum(places) filter (where email = ${claim.email}), 0)::int as "ofAddress"
-    from signups
-    where status = 'confirmed' and id is distinct from ${claim.replacing ?? null}
-      and (spot_id = any(${sql.param(claim.spotIds)})
-        or email = ${claim.email} and (select event_id from spots where spots.id = spot_id) = ${eventId})
-    group by spot_id`);
-  return rows;
+function countPlaces(tx: Queries, eventId: string, { email, spotIds, replacing }: Claim): Promise<Count[]> {
+  return prepared(tx, 'count places', () => {
+    const isOfAddress = eq(signups.email, sql.placeholder('email'));
+    const isInEvent = sql`(select event_id from spots where spots.id = spot_id) = ${sql.placeholder('eventId')}`;
+    return tx
+      .select({
+        spotId: signups.spotId,
+        confirmed: sql<number>`sum(${signups.places})::int`,
+        ofAddress: sql<number>`coalesce(sum(${signups.places}) filter (where ${isOfAddress}), 0)::int`,
+      })
+      .from(signups)
+      .where(
+        and(
+          isConfirmed,
+          sql`${signups.id} is distinct from ${sql.placeholder('replacing')}`,
+          or(isAmong(signups.spotId, sql.placeholder('spotIds')), and(isOfAddress, isInEvent)),
+        ),
+      )
+      .groupBy(signups.spotId);
+  }).execute({ eventId, email, spotIds, replacing: replacing ?? null });
 }
 
 /** Runs `write` only if every spot has room. The caller has locked the event and the address. */
