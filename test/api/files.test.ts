@@ -110,6 +110,19 @@ describe('what is stored', () => {
     expect(await onDisk(bunting)).toEqual(Array(2).fill(expect.stringMatching(/^[0-9a-f-]{36}$/)));
   });
 
+  test("a download that its client gave up on doesn't keep the server from stopping", async ({
+    bunting,
+    board,
+    event,
+  }) => {
+    const { body: file } = await upload(board.editor, event, Buffer.concat([PDF], 20_000_000));
+    const { body } = await fetch(`${bunting.url}/files/${file.id}`, {
+      headers: { authorization: `Bearer ${board.viewer.token}` },
+    });
+    await body.cancel();
+    await expect(bunting.app.close()).resolves.toBeUndefined();
+  });
+
   test('an upload that is sent again, at once or later, is stored once', async ({
     bunting,
     board,

@@ -1,7 +1,7 @@
 // What Fastify's own close leaves undone. It waits for connections, even idle ones, and not for a request's
 // work, which goes on after its client has left.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 const IDLE_CHECK_MS = 100;
 const STALLED_CLIENT_MS = 15_000;
@@ -35,10 +35,21 @@ export function watchRequestWork(app: FastifyInstance): RequestWork {
     return work;
   }
 
+  // A handler's work is over once it answers. One that returns its reply never settles if the client leaves
+  // in the middle of a download.
+  const onAnswer = new WeakMap<FastifyRequest, () => void>();
+  app.addHook('onSend', (request, _reply, _payload, done) => {
+    onAnswer.get(request)?.();
+    done();
+  });
+
   app.addHook('onRoute', (route) => {
     const { handler } = route;
     route.handler = function (request, reply) {
-      return count(handler.call(this, request, reply));
+      const answered = new Promise<void>((resolve) => onAnswer.set(request, resolve));
+      const result = handler.call(this, request, reply);
+      if (result instanceof Promise) void count(Promise.race([result, answered]));
+      return result;
     };
   });
 
